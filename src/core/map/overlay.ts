@@ -1,0 +1,37 @@
+import type {
+  CircleLayerSpecification,
+  FillLayerSpecification,
+  LineLayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type { FeatureCollection } from 'geojson';
+
+/**
+ * Ids of invisible layers in every base style, bottom to top. An overlay is inserted below its
+ * anchor, so the drawing order does not depend on the order of mounting.
+ */
+export const OVERLAY_ANCHORS = {
+  /** Below the base map's labels and icons. */
+  line: 'anchor-line',
+  /** Above `line`, still below the base map's labels and icons. */
+  lineDetail: 'anchor-line-detail',
+  pin: 'anchor-pin',
+  position: 'anchor-position',
+} as const;
+
+export type OverlayLayer =
+  | Omit<CircleLayerSpecification, 'source'>
+  | Omit<FillLayerSpecification, 'source'>
+  | Omit<LineLayerSpecification, 'source'>
+  | Omit<SymbolLayerSpecification, 'source'>;
+
+/** A GeoJSON source with its layers. */
+export interface Overlay {
+  /** Source id; constant while the overlay is mounted. */
+  id: string;
+  anchor: keyof typeof OVERLAY_ANCHORS;
+  /** Sent to the map only when its identity changes. */
+  data: FeatureCollection;
+  /** The ids stay the same while the overlay is mounted; filter, layout and paint may change. */
+  layers: OverlayLayer[];
+}
