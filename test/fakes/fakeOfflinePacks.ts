@@ -1,0 +1,65 @@
+import type { PackStatus } from '@core/offline/area';
+import type { OfflinePackService, PackObserver, PackRequest } from '@services/offlinePacks';
+
+const EMPTY_STATUS: PackStatus = {
+  isComplete: false,
+  hasSkippedResources: false,
+  progress: 0,
+  bytes: 0,
+  tileBytes: 0,
+};
+
+export const COMPLETE_PACK_STATUS: PackStatus = {
+  isComplete: true,
+  hasSkippedResources: false,
+  progress: 1,
+  bytes: 3_000_000,
+  tileBytes: 2_000_000,
+};
+
+interface FakePack {
+  request: PackRequest;
+  status: PackStatus;
+  /** `null` while the pack is inactive. */
+  observer: PackObserver | null;
+}
+
+export interface FakeOfflinePacks extends OfflinePackService {
+  /** By area id. */
+  packs: Map<string, FakePack>;
+  /** When `false`, a download advances only through `reportStatus`. */
+  completesImmediately: boolean;
+  reportStatus(areaId: string, changes: Partial<PackStatus>): void;
+}
+
+/** Keeps the status of packs in memory. It stores no tiles. */
+export function createFakeOfflinePacks(): FakeOfflinePacks {
+  const packs = new Map<string, FakePack>();
+  const fake: FakeOfflinePacks = {
+    packs,
+    completesImmediately: true,
+    reportStatus(areaId, changes) {
+      const pack = packs.get(areaId);
+      if (!pack) throw new Error(`areaId ${areaId} has no pack`);
+      pack.status = { ...pack.status, ...changes };
+      pack.observer?.onStatus(pack.status);
+    },
+    listPackAreas: async () => [...packs.values()].map((pack) => pack.request.area),
+    getStatus: async (areaId) => packs.get(areaId)?.status ?? null,
+    async startDownload(request, observer) {
+      const areaId = request.area.id;
+      packs.set(areaId, { request, status: EMPTY_STATUS, ...packs.get(areaId), observer });
+      if (fake.completesImmediately) fake.reportStatus(areaId, COMPLETE_PACK_STATUS);
+    },
+    async stopDownload(areaId) {
+      const pack = packs.get(areaId);
+      if (pack) pack.observer = null;
+    },
+    async deletePack(areaId) {
+      packs.delete(areaId);
+    },
+    getStoredBytes: async () =>
+      [...packs.values()].reduce((total, pack) => total + pack.status.bytes, 0),
+  };
+  return fake;
+}
