@@ -9,6 +9,7 @@ export interface LoadedValue<Value> {
 }
 
 export interface StoredValue<Value> {
+  /** Never rejects. */
   load(): Promise<LoadedValue<Value>>;
   save(value: Value): Promise<void>;
   remove(): Promise<void>;
@@ -30,8 +31,9 @@ export function createStoredValue<Value>(
 
   return {
     async load() {
-      const text = await storage.getItem(key);
+      let text: string | null = null;
       try {
+        text = await storage.getItem(key);
         return { value: text === null ? null : format.parse(text), isUnreadable: false };
       } catch {
         unreadableText = text;

@@ -1,0 +1,113 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, sizes, spacing } from '@core/tokens';
+
+import { AppText } from './AppText';
+import { commonStyles } from './commonStyles';
+import { IconButton } from './IconButton';
+import { useBackButton } from './useBackButton';
+
+const SWIPE_DISTANCE = 24;
+const SLIDE_DURATION_MS = 220;
+
+export interface SheetProps {
+  title?: string;
+  /** Shown below the title. Like the title, it takes swipes and does not scroll. */
+  header?: ReactNode;
+  /** Adds a close button. A swipe down and Android's back button call it too. */
+  onClose?: () => void;
+  /** Replaces the default handling of a swipe on the header. */
+  onSwipe?: (direction: 'up' | 'down') => void;
+  /** Scrolls when the sheet runs out of height. */
+  children?: ReactNode;
+  /** Stays visible below `children`. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet. It is the last child of a column, and shrinks to the height left for it. */
+export function Sheet({
+  title,
+  header,
+  onClose,
+  onSwipe,
+  children,
+  footer,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  useBackButton(onClose);
+
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onEnd(({ translationY }) => {
+      const direction = translationY > 0 ? 'down' : 'up';
+      if (onSwipe) onSwipe(direction);
+      else if (direction === 'down') onClose?.();
+    });
+
+  return (
+    <Animated.View
+      entering={SlideInDown.duration(SLIDE_DURATION_MS)}
+      style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+    >
+      <GestureDetector gesture={swipeGesture}>
+        <View style={styles.header} collapsable={false}>
+          <View style={styles.handle} />
+          {title !== undefined && (
+            <View style={styles.titleRow}>
+              <AppText variant="sheetTitle" role="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </AppText>
+              {onClose && <IconButton icon="close" label="Close" isPlain onPress={onClose} />}
+            </View>
+          )}
+          {header}
+        </View>
+      </GestureDetector>
+      <ScrollView
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+        alwaysBounceVertical={false}
+        indicatorStyle="white"
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    ...commonStyles.shrink,
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: `0 ${-sizes.outlineWidth}px 0 ${colors.outline}`,
+  },
+  header: { paddingHorizontal: spacing.lg },
+  handle: {
+    alignSelf: 'center',
+    width: 44,
+    height: 5,
+    marginTop: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.outline,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    marginRight: -spacing.md,
+  },
+  title: { flex: 1, paddingVertical: spacing.xs },
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  content: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+  footer: { paddingTop: spacing.md },
+});
