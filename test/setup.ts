@@ -1,1 +1,23 @@
 import 'react-native-gesture-handler/jestSetup';
+
+import { afterEach, beforeEach, jest } from '@jest/globals';
+import { format } from 'node:util';
+
+const consoleMessages: string[] = [];
+
+function recordConsoleMessage(...parameters: unknown[]): void {
+  consoleMessages.push(format(...parameters));
+}
+
+// React catches an error thrown by the console, so the test fails afterwards instead.
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
+  jest.spyOn(console, 'error').mockImplementation(recordConsoleMessage);
+});
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) {
+    throw new Error(`Unexpected console.warn or console.error:\n\n${messages.join('\n\n')}`);
+  }
+});

@@ -1,0 +1,36 @@
+import { Emitter } from './Emitter';
+
+const DEFAULT_AVAILABLE_BYTES = 20e9;
+
+export interface DiskChange {
+  key: string;
+  /** `null` when the entry was deleted. */
+  text: string | null;
+}
+
+/** Text entries in memory, for the key-value storage or the file storage. */
+export class StandInDisk {
+  readonly entries = new Map<string, string>();
+  readonly changes = new Emitter<DiskChange>();
+  /** Writes fail while this is 0. They do not reduce it. */
+  availableBytes = DEFAULT_AVAILABLE_BYTES;
+
+  setFull(isFull: boolean): void {
+    this.availableBytes = isFull ? 0 : DEFAULT_AVAILABLE_BYTES;
+  }
+
+  protected getEntriesByPrefix(prefix: string): [key: string, text: string][] {
+    return [...this.entries].filter(([key]) => key.startsWith(prefix));
+  }
+
+  protected writeEntry(key: string, text: string): void {
+    if (this.availableBytes === 0) throw new Error(`ENOSPC: no space left to write ${key}`);
+    this.entries.set(key, text);
+    this.changes.emit({ key, text });
+  }
+
+  protected deleteEntry(key: string): void {
+    this.entries.delete(key);
+    this.changes.emit({ key, text: null });
+  }
+}
