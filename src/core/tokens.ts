@@ -25,7 +25,13 @@ export const mapColors = {
   road: '#8C8C8C',
   stream: '#2270C0',
   lake: '#06284A',
-  forest: '#04140A',
+  shore: '#3D9BFF',
+  /** Dots on a ninth of the area: as dark overall as a `#04140A` fill, with most pixels off. */
+  forestStipple: '#14592C',
+  glacier: '#8FD3E8',
+  cliff: '#B8B0A2',
+  building: '#5E5E5E',
+  lift: '#8C8C8C',
 } as const;
 
 export const fontSizes = {

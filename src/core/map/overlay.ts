@@ -11,6 +11,8 @@ import type { FeatureCollection } from 'geojson';
  * anchor, so the drawing order does not depend on the order of mounting.
  */
 export const OVERLAY_ANCHORS = {
+  /** Below the opaque ground of the tiles, so visible only where a tile is missing. */
+  belowTiles: 'anchor-below-tiles',
   /** Below the base map's labels and icons. */
   line: 'anchor-line',
   /** Above `line`, still below the base map's labels and icons. */

@@ -1,0 +1,52 @@
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+
+import type { Units } from '../../models/settings';
+import { colors, fontSizes } from '../../tokens';
+import { MAP_FONT_STACK } from './resources';
+import type { TileLayerName } from './tileSchema';
+
+const FEET_PER_METER = 3.28084;
+
+export const LABEL_LAYOUT = {
+  'text-font': [MAP_FONT_STACK],
+  'text-size': fontSizes.body,
+  'text-line-height': 1.15,
+  'text-max-width': 8,
+} satisfies SymbolLayerSpecification['layout'];
+
+export const LABEL_PAINT = {
+  'text-color': colors.text,
+  'text-halo-color': colors.background,
+  'text-halo-width': 2.4,
+} satisfies SymbolLayerSpecification['paint'];
+
+export function selectTileLayer(name: TileLayerName): { source: string; 'source-layer': string } {
+  return { source: 'topo', 'source-layer': name };
+}
+
+export function matchKinds(...kinds: string[]): ExpressionSpecification {
+  return ['match', ['get', 'kind'], kinds, true, false];
+}
+
+export function interpolateByZoom(
+  ...stops: [zoom: number, value: number | ExpressionSpecification][]
+): ExpressionSpecification {
+  return ['interpolate', ['linear'], ['zoom'], ...stops.flat(1)];
+}
+
+/** Formats a feature's `elevationM` like the rest of the app: `2,943 m` or `9,656 ft`. */
+export function formatElevationProperty(units: Units): ExpressionSpecification {
+  const isMetric = units === 'metric';
+  return [
+    'concat',
+    [
+      'number-format',
+      ['round', ['*', ['get', 'elevationM'], isMetric ? 1 : FEET_PER_METER]],
+      { locale: 'en-US', 'max-fraction-digits': 0 },
+    ],
+    isMetric ? '\u00A0m' : '\u00A0ft',
+  ];
+}
