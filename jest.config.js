@@ -26,6 +26,9 @@ const moduleNameMapper = {
   '^@(dev|test)/(.*)$': '<rootDir>/$1/$2',
 };
 
+// The preset does not transform the .mjs files that some ESM-only packages ship.
+const transform = { ...expoPreset.transform, '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] };
+
 function ignoreAllPackagesExcept(packagePrefixes) {
   return `/node_modules/(?!${packagePrefixes.join('|')})`;
 }
@@ -41,7 +44,7 @@ module.exports = {
       roots: ['src', 'test', 'dev', 'plugins', 'bench'].map((name) => `<rootDir>/${name}`),
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/src/device/', '/dev/sample-region/'],
-      transform: expoPreset.transform,
+      transform,
       transformIgnorePatterns: [ignoreAllPackagesExcept([...ESM_ONLY_PACKAGES, 'expo/virtual'])],
       moduleNameMapper,
     },
@@ -50,6 +53,7 @@ module.exports = {
       preset: 'jest-expo',
       roots: ['src', 'test', 'app'].map((name) => `<rootDir>/${name}`),
       testMatch: ['**/*.test.tsx', '**/src/device/**/*.test.ts'],
+      transform,
       resolver: 'react-native-worklets/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
       transformIgnorePatterns: [
