@@ -1,0 +1,19 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar, TABS } from './TabBar';
+import { TabScreenFrame } from './TabScreenFrame';
+
+export function TabsLayout(): ReactElement {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScreenFrame hasTabBar>{children}</TabScreenFrame>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {TABS.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
+}

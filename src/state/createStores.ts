@@ -1,0 +1,35 @@
+import type { Services } from '@services/services';
+
+import { createMapStore, type MapStore } from './mapStore';
+import { createMessagesStore, type MessagesStore } from './messagesStore';
+import { createPermissionsStore, type PermissionsStore } from './permissionsStore';
+import { createPositionStore, type PositionStore } from './positionStore';
+import { createRoutesStore, type RoutesStore } from './routesStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+
+export interface Stores {
+  map: MapStore;
+  messages: MessagesStore;
+  permissions: PermissionsStore;
+  position: PositionStore;
+  routes: RoutesStore;
+  settings: SettingsStore;
+  /** Resolves when every store has read its stored state. */
+  loaded: Promise<void>;
+}
+
+/** Creates the stores and starts loading them. It needs no React, so a headless launch uses it. */
+export function createStores(services: Services): Stores {
+  const messages = createMessagesStore();
+  const settings = createSettingsStore(services, { messages });
+  const routes = createRoutesStore(services, { messages });
+  const permissions = createPermissionsStore(services);
+  const position = createPositionStore(services, { permissions });
+  const map = createMapStore(services, { routes });
+
+  async function loadStores(): Promise<void> {
+    await Promise.all([settings, routes, permissions, map].map((store) => store.getState().load()));
+  }
+
+  return { map, messages, permissions, position, routes, settings, loaded: loadStores() };
+}

@@ -1,0 +1,112 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Poi } from '@core/api/schemas';
+import { getBboxCenter } from '@core/geo/bbox';
+import type { Bbox, LatLon, MapStyleName } from '@core/models/geo';
+import type { Place } from '@core/models/place';
+import type { Route } from '@core/models/route';
+import {
+  createMapPreferencesRepository,
+  type MapPreferences,
+} from '@data/mapPreferencesRepository';
+import type { MapViewport } from '@services/map';
+import type { Services } from '@services/services';
+
+import type { RoutesStore } from './routesStore';
+
+/** A sheet that replaces the route sheet or the navigation panel. */
+export type MapSheet =
+  | { kind: 'point'; distanceAlongM: number }
+  | { kind: 'place'; place: Place }
+  | { kind: 'poi'; poi: Poi }
+  | { kind: 'daylight' }
+  | { kind: 'snow' };
+
+/** What the camera keeps in the uncovered part of the map. A pan or zoom makes it `free`. */
+export type CameraFocus =
+  | { kind: 'free' }
+  | { kind: 'position' }
+  | { kind: 'point'; center: LatLon; zoom?: number }
+  | { kind: 'bbox'; bbox: Bbox };
+
+export interface MapState extends MapPreferences {
+  selectedRoute: Route | null;
+  sheet: MapSheet | null;
+  cameraFocus: CameraFocus;
+  /** Of the Map tab; `null` until its map has loaded. */
+  viewport: MapViewport | null;
+  load(): Promise<void>;
+  setStyleName(styleName: MapStyleName): void;
+  setViewport(viewport: MapViewport): void;
+  setCameraFocus(cameraFocus: CameraFocus): void;
+  /** Loads the route and fits the camera to it. Returns `false` when it cannot be read. */
+  selectRoute(routeId: string): Promise<boolean>;
+  clearRoute(): void;
+  /** A place or point of interest is also brought into view. */
+  openSheet(sheet: MapSheet): void;
+  closeSheet(): void;
+}
+
+export type MapStore = StoreApi<MapState>;
+
+export function createMapStore(
+  services: Pick<Services, 'storage' | 'system'>,
+  { routes }: { routes: RoutesStore },
+): MapStore {
+  const repository = createMapPreferencesRepository(services.storage);
+
+  function savePreferences(): void {
+    const { styleName, lastCamera } = store.getState();
+    // A failed write costs only the next launch's camera and style, so it is not reported.
+    repository.save({ styleName, lastCamera }).catch(() => undefined);
+  }
+
+  const store = createStore<MapState>((set) => ({
+    styleName: 'topo',
+    lastCamera: null,
+    selectedRoute: null,
+    sheet: null,
+    cameraFocus: { kind: 'position' },
+    viewport: null,
+    async load() {
+      const { value } = await repository.load();
+      if (value) set(value);
+      services.system.isForeground.subscribe((isForeground) => {
+        if (!isForeground) savePreferences();
+      });
+    },
+    setStyleName(styleName) {
+      set({ styleName });
+      savePreferences();
+    },
+    setViewport(viewport) {
+      set({ viewport, lastCamera: { center: getBboxCenter(viewport.bbox), zoom: viewport.zoom } });
+    },
+    setCameraFocus: (cameraFocus) => set({ cameraFocus }),
+    async selectRoute(routeId) {
+      const route = await routes.getState().loadRoute(routeId);
+      if (route === null) return false;
+      set({ selectedRoute: route, sheet: null, cameraFocus: { kind: 'bbox', bbox: route.bbox } });
+      return true;
+    },
+    clearRoute: () => set({ selectedRoute: null, sheet: null }),
+    openSheet(sheet) {
+      set({ sheet });
+      if (sheet.kind === 'place') set({ cameraFocus: { kind: 'point', center: sheet.place } });
+      if (sheet.kind === 'poi') set({ cameraFocus: { kind: 'point', center: sheet.poi } });
+    },
+    closeSheet: () => set({ sheet: null }),
+  }));
+
+  // Keeps the selected route in step with a rename, a replacement or a deletion.
+  routes.subscribe(({ summaries }, previous) => {
+    const { selectedRoute, selectRoute, clearRoute } = store.getState();
+    if (selectedRoute === null) return;
+    const hasSelectedId = ({ id }: { id: string }): boolean => id === selectedRoute.id;
+    const summary = summaries.find(hasSelectedId);
+    if (summary === undefined) clearRoute();
+    else if (summary !== previous.summaries.find(hasSelectedId)) void selectRoute(summary.id);
+  });
+
+  return store;
+}

@@ -1,0 +1,102 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { Formatters } from '@core/format/formatters';
+
+import { AppText } from './AppText';
+import { ChartDrawing } from './ChartDrawing';
+import { createChartGeometry, type ChartSample } from './chartGeometry';
+import { commonStyles } from './commonStyles';
+
+const DRAG_ACTIVATION_DISTANCE = 8;
+const SCREEN_READER_STEP_COUNT = 20;
+
+interface ElevationChartProps {
+  /** Keep its identity stable between renders. */
+  samples: readonly ChartSample[];
+  /** Of the plot, without the axis labels. At least 56 when the chart takes touches. */
+  height: number;
+  formatters: Formatters;
+  hasAxisLabels?: boolean;
+  /** Distances along the route: the hiker, the point reached at sunset, and the chosen point. */
+  progressM?: number | null;
+  sunsetM?: number | null;
+  selectedM?: number | null;
+  /** Called on a tap, during a drag, and by a screen reader's adjust gestures. */
+  onSelect?: (distanceM: number) => void;
+}
+
+export function ElevationChart({
+  samples,
+  height,
+  formatters: { formatDistanceText, formatLengthText },
+  hasAxisLabels = false,
+  progressM = null,
+  sunsetM = null,
+  selectedM = null,
+  onSelect,
+}: ElevationChartProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  const geometry = useMemo(
+    () => createChartGeometry(samples, width, height),
+    [samples, width, height],
+  );
+
+  const gesture = useMemo(() => {
+    const selectAt = ({ x }: { x: number }): void => onSelect?.(geometry.toDistanceM(x));
+    const isEnabled = onSelect !== undefined;
+    return Gesture.Race(
+      Gesture.Pan()
+        .enabled(isEnabled)
+        .runOnJS(true)
+        .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+        .onUpdate(selectAt),
+      Gesture.Tap().enabled(isEnabled).runOnJS(true).onStart(selectAt),
+    );
+  }, [geometry, onSelect]);
+
+  function stepSelection({ nativeEvent }: AccessibilityActionEvent): void {
+    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+    const stepM = (direction * geometry.lengthM) / SCREEN_READER_STEP_COUNT;
+    onSelect?.(Math.min(Math.max((selectedM ?? progressM ?? 0) + stepM, 0), geometry.lengthM));
+  }
+
+  const toPixel = (distanceM: number | null): number | null =>
+    distanceM === null ? null : Math.round(geometry.toX(distanceM));
+  const lowestText = formatLengthText(geometry.minElevationM);
+  const highestText = formatLengthText(geometry.maxElevationM);
+
+  return (
+    <View>
+      {hasAxisLabels && <AppText>{highestText}</AppText>}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          accessible
+          role={onSelect ? 'slider' : 'img'}
+          aria-label={`Elevation profile, from ${lowestText} to ${highestText}`}
+          aria-valuetext={selectedM === null ? undefined : formatDistanceText(selectedM)}
+          accessibilityActions={onSelect && [{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={stepSelection}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={{ height }}
+        >
+          <ChartDrawing
+            geometry={geometry}
+            width={width}
+            height={height}
+            progressX={toPixel(progressM)}
+            sunsetX={toPixel(sunsetM)}
+            selectedX={toPixel(selectedM)}
+          />
+        </View>
+      </GestureDetector>
+      {hasAxisLabels && (
+        <View style={commonStyles.spreadRow}>
+          <AppText>{lowestText}</AppText>
+          <AppText>{formatDistanceText(geometry.lengthM)}</AppText>
+        </View>
+      )}
+    </View>
+  );
+}
