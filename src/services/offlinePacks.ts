@@ -9,11 +9,8 @@ export interface PackRequest {
   maxZoom: number;
 }
 
-export interface PackObserver {
-  /** Throttled, so the final status of a download can be dropped. */
-  onStatus(status: PackStatus): void;
-  onDiskFull(): void;
-}
+/** Calls are throttled, so the final status of a download can be dropped. */
+export type PackListener = (status: PackStatus) => void;
 
 /**
  * The map library's offline store, with one pack for each area. A pack with a network error stays
@@ -25,8 +22,8 @@ export interface OfflinePackService {
   /** Returns `null` when the area has no pack. Starts no download. */
   getStatus(areaId: string): Promise<PackStatus | null>;
   /** Creates the area's pack, or resumes it. Resolves when the download has started. */
-  startDownload(request: PackRequest, observer: PackObserver): Promise<void>;
-  /** Also removes the observer. Does nothing when the area has no pack. */
+  startDownload(request: PackRequest, listener: PackListener): Promise<void>;
+  /** Also removes the listener. Does nothing when the area has no pack. */
   stopDownload(areaId: string): Promise<void>;
   /** Keeps the resources that other packs use. Does nothing when the area has no pack. */
   deletePack(areaId: string): Promise<void>;

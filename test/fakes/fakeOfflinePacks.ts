@@ -1,5 +1,5 @@
 import type { PackStatus } from '@core/offline/area';
-import type { OfflinePackService, PackObserver, PackRequest } from '@services/offlinePacks';
+import type { OfflinePackService, PackListener, PackRequest } from '@services/offlinePacks';
 
 const EMPTY_STATUS: PackStatus = {
   isComplete: false,
@@ -21,7 +21,7 @@ interface FakePack {
   request: PackRequest;
   status: PackStatus;
   /** `null` while the pack is inactive. */
-  observer: PackObserver | null;
+  listener: PackListener | null;
 }
 
 export interface FakeOfflinePacks extends OfflinePackService {
@@ -42,18 +42,18 @@ export function createFakeOfflinePacks(): FakeOfflinePacks {
       const pack = packs.get(areaId);
       if (!pack) throw new Error(`areaId ${areaId} has no pack`);
       pack.status = { ...pack.status, ...changes };
-      pack.observer?.onStatus(pack.status);
+      pack.listener?.(pack.status);
     },
     listPackAreas: async () => [...packs.values()].map((pack) => pack.request.area),
     getStatus: async (areaId) => packs.get(areaId)?.status ?? null,
-    async startDownload(request, observer) {
+    async startDownload(request, listener) {
       const areaId = request.area.id;
-      packs.set(areaId, { request, status: EMPTY_STATUS, ...packs.get(areaId), observer });
+      packs.set(areaId, { request, status: EMPTY_STATUS, ...packs.get(areaId), listener });
       if (fake.completesImmediately) fake.reportStatus(areaId, COMPLETE_PACK_STATUS);
     },
     async stopDownload(areaId) {
       const pack = packs.get(areaId);
-      if (pack) pack.observer = null;
+      if (pack) pack.listener = null;
     },
     async deletePack(areaId) {
       packs.delete(areaId);

@@ -1,0 +1,91 @@
+import { computeBbox, containsBbox, expandBbox, intersectBboxes } from '../geo/bbox';
+import type { Bbox, MapStyleName } from '../models/geo';
+import type { RouteShape } from '../models/route';
+import { AREA_ZOOM_RANGE, type AreaSelection, type OfflineArea } from './area';
+import { listUncoveredBboxes } from './bboxCover';
+
+/** Map around a route, for a detour or an escape to the next valley. */
+const ROUTE_MARGIN_M = 2000;
+
+/** Below this zoom the tiles lack the 20 m contours and the minor trails. */
+export const MIN_NAVIGATION_ZOOM = 13;
+
+export type RouteCoverage = 'full' | 'partial' | 'none';
+
+interface CoverSets {
+  stored: Bbox[];
+  /** The subset of `stored` that has enough detail to navigate by. */
+  detailed: Bbox[];
+}
+
+function listCovers(routeBbox: Bbox, areas: readonly OfflineArea[]): CoverSets {
+  const listBboxes = (matches: readonly OfflineArea[]): Bbox[] =>
+    matches
+      .flatMap((area) => area.coveredBboxes)
+      .filter((bbox) => intersectBboxes(bbox, routeBbox) !== null);
+  const doneAreas = areas.filter((area) => area.state === 'done');
+  return {
+    stored: listBboxes(doneAreas),
+    detailed: listBboxes(doneAreas.filter((area) => area.maxZoom >= MIN_NAVIGATION_ZOOM)),
+  };
+}
+
+function isCovered(bbox: Bbox, covers: readonly Bbox[]): boolean {
+  return (
+    covers.some((cover) => containsBbox(cover, bbox)) ||
+    listUncoveredBboxes(bbox, covers).length === 0
+  );
+}
+
+/** Returns `null` when the result depends on the route's geometry. */
+export function getCoverageFromBbox(
+  routeBbox: Bbox,
+  areas: readonly OfflineArea[],
+): RouteCoverage | null {
+  const { stored, detailed } = listCovers(routeBbox, areas);
+  if (stored.length === 0) return 'none';
+  return isCovered(routeBbox, detailed) ? 'full' : null;
+}
+
+/** An edge between two points counts as covered only when its whole bbox is. Gaps are skipped. */
+export function computeRouteCoverage(
+  { geometry, segmentStartIndices }: RouteShape,
+  areas: readonly OfflineArea[],
+): RouteCoverage {
+  const { stored, detailed } = listCovers(computeBbox(geometry), areas);
+  const segmentStarts = new Set(segmentStartIndices);
+  let isAnyStored = false;
+  let isAllDetailed = true;
+  for (let index = 0; index < geometry.length; index++) {
+    const startIndex = segmentStarts.has(index) ? index : index - 1;
+    const edgeBbox = computeBbox(geometry.slice(startIndex, index + 1));
+    isAnyStored ||= stored.some((cover) => intersectBboxes(cover, edgeBbox) !== null);
+    isAllDetailed &&= isCovered(edgeBbox, detailed);
+    if (isAnyStored && !isAllDetailed) return 'partial';
+  }
+  return isAllDetailed ? 'full' : 'none';
+}
+
+/** Returns the area that a one-tap download of the route stores. */
+export function selectRouteArea(routeBbox: Bbox, style: MapStyleName): AreaSelection {
+  return {
+    bbox: expandBbox(routeBbox, ROUTE_MARGIN_M),
+    style,
+    minZoom: AREA_ZOOM_RANGE.min,
+    maxZoom: AREA_ZOOM_RANGE.max,
+  };
+}
+
+/** Returns an area that is not done yet and will cover the whole route when it is. */
+export function findUnfinishedRouteArea(
+  routeBbox: Bbox,
+  areas: readonly OfflineArea[],
+): OfflineArea | undefined {
+  return areas.find(
+    (area) =>
+      area.state !== 'done' &&
+      area.failure !== 'too-large' &&
+      area.maxZoom >= MIN_NAVIGATION_ZOOM &&
+      containsBbox(area.bbox, routeBbox),
+  );
+}
