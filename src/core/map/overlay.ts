@@ -37,3 +37,9 @@ export interface Overlay {
   /** The ids stay the same while the overlay is mounted; filter, layout and paint may change. */
   layers: OverlayLayer[];
 }
+
+/** Images in assets/map/. */
+export type OverlayImageName = 'heading-arrow' | 'route-arrow' | 'route-end' | 'sunset-pin';
+
+/** Pixels per point in those images; a layer sets `icon-size` to its inverse. */
+export const OVERLAY_IMAGE_SCALE = 3;

@@ -1,0 +1,116 @@
+import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '@core/tokens';
+import type { MapPadding } from '@services/map';
+import { commonStyles } from '@ui/commonStyles';
+import { useMeasuredHeight } from '@ui/useMeasuredHeight';
+
+import { MapRail, RAIL_STEP } from './MapRail';
+
+const CAMERA_MARGIN = 28;
+const MIN_CAMERA_HEIGHT = 120;
+
+/** The edges of the map that other views cover; `null` until they have been measured. */
+export const MapPaddingContext = createContext<MapPadding | null>({
+  top: CAMERA_MARGIN,
+  right: CAMERA_MARGIN,
+  bottom: CAMERA_MARGIN,
+  left: CAMERA_MARGIN,
+});
+
+interface MapLayoutProps {
+  /** The `BaseMap`. */
+  children: ReactNode;
+  /** Full width, above `topLeft` and `rail`. */
+  banner?: ReactNode;
+  /** A column beside the rail: the search pill, a back button or chips. */
+  topLeft?: ReactNode;
+  /** Round buttons at the right edge, most important first. Give each a key. */
+  rail?: ReactElement[];
+  /** Just above the sheet. Each is hidden when the controls above it leave no room. */
+  bottomLeft?: ReactNode;
+  bottomRight?: ReactNode;
+  /** A `Sheet`. It scrolls rather than cover the controls. */
+  sheet?: ReactNode;
+}
+
+/** A full-bleed map with controls above it and a sheet below them. */
+export function MapLayout({
+  children,
+  banner,
+  topLeft,
+  rail = [],
+  bottomLeft,
+  bottomRight,
+  sheet,
+}: MapLayoutProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [screenHeight, onScreenLayout] = useMeasuredHeight();
+  const [headerHeight, onHeaderLayout] = useMeasuredHeight();
+  const [areaHeight, onAreaLayout] = useMeasuredHeight();
+  const [topLeftHeight, onTopLeftLayout] = useMeasuredHeight();
+
+  const hasRail = rail.length > 0;
+  const padding = useMemo(() => {
+    if (screenHeight === null || headerHeight === null || areaHeight === null) return null;
+    const spareHeight = Math.max(areaHeight - CAMERA_MARGIN - MIN_CAMERA_HEIGHT, 0);
+    return {
+      top: headerHeight + Math.min(spareHeight, sizes.touchTarget + CAMERA_MARGIN),
+      right: CAMERA_MARGIN + (hasRail ? RAIL_STEP : 0),
+      bottom: screenHeight - headerHeight - areaHeight + CAMERA_MARGIN,
+      left: CAMERA_MARGIN,
+    };
+  }, [screenHeight, headerHeight, areaHeight, hasRail]);
+
+  const rowCount = Math.floor((areaHeight ?? Infinity) / RAIL_STEP);
+  const minAreaHeight = Math.max(2 * RAIL_STEP, (topLeftHeight ?? 0) + spacing.sm);
+  const hasRoomAtLeft = (topLeftHeight ?? 0) + RAIL_STEP <= (areaHeight ?? Infinity);
+
+  return (
+    <View style={styles.screen} onLayout={onScreenLayout}>
+      <View style={StyleSheet.absoluteFill}>
+        <MapPaddingContext value={padding}>{children}</MapPaddingContext>
+      </View>
+      <View style={styles.header} onLayout={onHeaderLayout}>
+        <View style={[styles.statusBarScrim, { height: insets.top }]} />
+        {banner}
+      </View>
+      <View style={[styles.area, { minHeight: minAreaHeight }]} onLayout={onAreaLayout}>
+        <View style={[styles.column, commonStyles.fill]}>
+          <View style={styles.topLeft} onLayout={onTopLeftLayout}>
+            {topLeft}
+          </View>
+          {hasRoomAtLeft && bottomLeft}
+        </View>
+        <View style={styles.column}>
+          <MapRail buttons={rail} rowCount={rowCount} />
+          {rail.length < rowCount && bottomRight}
+        </View>
+      </View>
+      {sheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    ...commonStyles.passThrough,
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  statusBarScrim: { marginHorizontal: -spacing.md, backgroundColor: colors.scrim },
+  area: {
+    ...commonStyles.passThrough,
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  column: { ...commonStyles.passThrough, justifyContent: 'space-between' },
+  topLeft: { ...commonStyles.passThrough, gap: spacing.sm },
+});
