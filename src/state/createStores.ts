@@ -2,6 +2,7 @@ import type { Services } from '@services/services';
 
 import { createMapStore, type MapStore } from './mapStore';
 import { createMessagesStore, type MessagesStore } from './messagesStore';
+import { createOfflineStore, type OfflineStore } from './offline/offlineStore';
 import { createPermissionsStore, type PermissionsStore } from './permissionsStore';
 import { createPositionStore, type PositionStore } from './positionStore';
 import { createRoutesStore, type RoutesStore } from './routesStore';
@@ -10,6 +11,7 @@ import { createSettingsStore, type SettingsStore } from './settingsStore';
 export interface Stores {
   map: MapStore;
   messages: MessagesStore;
+  offline: OfflineStore;
   permissions: PermissionsStore;
   position: PositionStore;
   routes: RoutesStore;
@@ -23,13 +25,16 @@ export function createStores(services: Services): Stores {
   const messages = createMessagesStore();
   const settings = createSettingsStore(services, { messages });
   const routes = createRoutesStore(services, { messages });
+  const offline = createOfflineStore(services, { messages });
   const permissions = createPermissionsStore(services);
   const position = createPositionStore(services, { permissions });
   const map = createMapStore(services, { routes });
 
   async function loadStores(): Promise<void> {
-    await Promise.all([settings, routes, permissions, map].map((store) => store.getState().load()));
+    await Promise.all(
+      [settings, routes, offline, permissions, map].map((store) => store.getState().load()),
+    );
   }
 
-  return { map, messages, permissions, position, routes, settings, loaded: loadStores() };
+  return { map, messages, offline, permissions, position, routes, settings, loaded: loadStores() };
 }

@@ -1,7 +1,8 @@
 import type { AreaFeatures } from '../api/schemas';
-import { containsPosition } from '../geo/bbox';
+import { containsPosition, intersectBboxes } from '../geo/bbox';
 import type { Bbox } from '../models/geo';
 import type { Place } from '../models/place';
+import type { OfflineArea } from './area';
 
 type AreaFeature = AreaFeatures['features'][number];
 
@@ -9,6 +10,10 @@ type AreaFeature = AreaFeatures['features'][number];
 function getFeatureKey({ properties, geometry }: AreaFeature): string {
   if (geometry.type === 'Point') return properties.id;
   return [properties.id, geometry.coordinates[0], geometry.coordinates.at(-1)].join(' ');
+}
+
+export function listDoneAreasIn(bbox: Bbox, areas: readonly OfflineArea[]): OfflineArea[] {
+  return areas.filter((area) => area.state === 'done' && intersectBboxes(area.bbox, bbox) !== null);
 }
 
 /** Joins the features of overlapping areas, without duplicates. */

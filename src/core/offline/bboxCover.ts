@@ -31,7 +31,7 @@ export function listUncoveredBboxes(bbox: Bbox, covers: readonly Bbox[]): Bbox[]
 
 /** Returns the share of `bbox` inside the union of `covers`, from 0 to 1. `bbox` must have an area. */
 export function computeCoveredShare(bbox: Bbox, covers: readonly Bbox[]): number {
-  const uncoveredDeg2 = sum(listUncoveredBboxes(bbox, covers), computeAreaDeg2);
+  const uncoveredDeg2 = sum(listUncoveredBboxes(bbox, clipBboxes(covers, bbox)), computeAreaDeg2);
   return Math.max(1 - uncoveredDeg2 / computeAreaDeg2(bbox), 0);
 }
 

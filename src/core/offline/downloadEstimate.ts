@@ -11,6 +11,7 @@ import {
   intersectTileRanges,
 } from '../tiles/tileRange';
 import { MAX_AREA_BYTES, type AreaSelection, type OfflineArea } from './area';
+import { isAreaPending } from './areaTransitions';
 import { clipBboxes, computeCoveredShare, mergeBboxes } from './bboxCover';
 
 /** Left free for the recording of a hike and for SQLite's journal. */
@@ -26,12 +27,17 @@ export interface DownloadEstimate {
   coveredBboxes: Bbox[];
   /** Their share of the selection, from 0 to 1. */
   coveredShare: number;
+  /** Share of the selection that has imagery; `null` for topo. Terrain draws in the rest. */
+  imageryShare: number | null;
   tileCount: number;
   bytes: number;
 }
 
 export type DownloadBlocker =
-  { kind: 'no-coverage' } | { kind: 'too-large' } | { kind: 'no-space'; missingBytes: number };
+  | { kind: 'no-coverage' }
+  | { kind: 'no-imagery' }
+  | { kind: 'too-large' }
+  | { kind: 'no-space'; missingBytes: number };
 
 function estimateZoomBytes(tileSet: TileSet, bbox: Bbox, zoom: number): number {
   const selectedRange = getTileRange(bbox, zoom);
@@ -54,10 +60,19 @@ export function estimateDownload(
   style: StyleSpecification,
   manifest: Manifest,
 ): DownloadEstimate {
-  const coveredBboxes = clipBboxes(manifest.tileSets[selection.style].coverage, selection.bbox);
-  if (coveredBboxes.length === 0) {
-    return { bbox: selection.bbox, coveredBboxes, coveredShare: 0, tileCount: 0, bytes: 0 };
-  }
+  const { topo, satellite } = manifest.tileSets;
+  const coveredBboxes = clipBboxes(topo.coverage, selection.bbox);
+  const coverage = {
+    coveredBboxes,
+    coveredShare: computeCoveredShare(selection.bbox, coveredBboxes),
+    imageryShare:
+      selection.style === 'satellite'
+        ? computeCoveredShare(selection.bbox, satellite.coverage)
+        : null,
+  };
+  if (coveredBboxes.length === 0)
+    return { ...coverage, bbox: selection.bbox, tileCount: 0, bytes: 0 };
+
   const bbox = mergeBboxes(coveredBboxes);
   const packRange = getPackZoomRange(style, selection);
   let tileCount = 0;
@@ -69,13 +84,12 @@ export function estimateDownload(
       bytes += estimateZoomBytes(tileSet, bbox, zoom);
     }
   }
-  const coveredShare = computeCoveredShare(selection.bbox, coveredBboxes);
-  return { bbox, coveredBboxes, coveredShare, tileCount, bytes: Math.round(bytes) };
+  return { ...coverage, bbox, tileCount, bytes: Math.round(bytes) };
 }
 
 /** Returns `availableBytes` less the reserve and what queued and running downloads still need. */
 export function computeUsableBytes(availableBytes: number, areas: readonly OfflineArea[]): number {
-  const pendingAreas = areas.filter(({ state }) => state === 'queued' || state === 'downloading');
+  const pendingAreas = areas.filter(isAreaPending);
   const pendingBytes = sum(pendingAreas, (area) => Math.max(area.estimatedBytes - area.bytes, 0));
   return availableBytes - pendingBytes - RESERVED_DISK_BYTES;
 }
@@ -85,6 +99,7 @@ export function findDownloadBlocker(
   usableBytes: number,
 ): DownloadBlocker | null {
   if (estimate.coveredBboxes.length === 0) return { kind: 'no-coverage' };
+  if (estimate.imageryShare === 0) return { kind: 'no-imagery' };
   if (estimate.bytes > MAX_AREA_BYTES || estimate.tileCount > MAX_TILE_COUNT) {
     return { kind: 'too-large' };
   }

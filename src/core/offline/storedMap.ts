@@ -3,6 +3,7 @@ import { least } from 'd3-array';
 
 import { containsPosition, getBboxCenter } from '../geo/bbox';
 import { computeDistanceM } from '../geo/distance';
+import { STYLE_TILE_SETS } from '../map/style/tileSchema';
 import type { LatLon, MapStyleName } from '../models/geo';
 import { getFullDetailZoom, getPackZoomRange } from '../tiles/styleResources';
 import type { OfflineArea } from './area';
@@ -28,16 +29,22 @@ function listDoneAreasAt(position: LatLon, areas: readonly OfflineArea[]): Offli
   );
 }
 
+/** A satellite area also holds the topo tiles, so it draws both styles. */
+function canDrawStyle(area: OfflineArea, styleName: MapStyleName): boolean {
+  return STYLE_TILE_SETS[styleName].every((tileSet) =>
+    STYLE_TILE_SETS[area.style].includes(tileSet),
+  );
+}
+
 /** Returns `preferredStyle`, unless only the other style is stored at `position`. */
 export function chooseStoredStyle(
   preferredStyle: MapStyleName,
   position: LatLon,
   areas: readonly OfflineArea[],
 ): MapStyleName {
-  const storedStyles = listDoneAreasAt(position, areas).map((area) => area.style);
-  return storedStyles.includes(preferredStyle)
-    ? preferredStyle
-    : (storedStyles[0] ?? preferredStyle);
+  const areasHere = listDoneAreasAt(position, areas);
+  if (areasHere.some((area) => canDrawStyle(area, preferredStyle))) return preferredStyle;
+  return areasHere[0]?.style ?? preferredStyle;
 }
 
 export function findNearestDoneArea(
@@ -63,7 +70,7 @@ export function findStoredMapGap(
     return nearestArea ? { kind: 'outside', nearestArea } : { kind: 'no-areas' };
   }
   const ranges = areasHere
-    .filter((area) => area.style === view.styleName)
+    .filter((area) => canDrawStyle(area, view.styleName))
     .map((area) => getPackZoomRange(style, area));
   if (ranges.length === 0) return { kind: 'other-style', storedStyle: firstArea.style };
 

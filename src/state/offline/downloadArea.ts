@@ -1,0 +1,80 @@
+import { buildMapStyle } from '@core/map/style/buildMapStyle';
+import type { OfflineArea } from '@core/offline/area';
+import { setAreaBytes } from '@core/offline/areaTransitions';
+import { RESERVED_DISK_BYTES } from '@core/offline/downloadEstimate';
+import { computeResourceKey, getPackZoomRange } from '@core/tiles/styleResources';
+import type { AreaRepository } from '@data/areaRepository';
+import { RequestRejectedError, ServerUnavailableError } from '@services/remoteApi';
+import type { Services } from '@services/services';
+
+import type { AreaList } from './areaList';
+import { downloadPack, type DownloadResult } from './downloadPack';
+
+export interface DownloadContext {
+  services: Pick<Services, 'files' | 'offlinePacks' | 'remoteApi' | 'serverUrl' | 'system'>;
+  repository: AreaRepository;
+  areaList: AreaList;
+}
+
+/** Returns the size of the GeoJSON file. A readable file from an earlier attempt is kept. */
+async function storeFeatures(
+  { services, repository }: DownloadContext,
+  area: OfflineArea,
+  signal: AbortSignal,
+): Promise<number> {
+  const storedFeatures = await repository.loadFeatures(area.id).catch(() => null);
+  if (storedFeatures === null) {
+    await repository.saveFeatures(
+      area.id,
+      await services.remoteApi.getAreaFeatures(area.bbox, signal),
+    );
+  }
+  return (await repository.getFeatureSizes()).get(area.id) ?? 0;
+}
+
+async function storeParts(
+  context: DownloadContext,
+  area: OfflineArea,
+  signal: AbortSignal,
+): Promise<DownloadResult> {
+  const { services, areaList } = context;
+  const style = buildMapStyle(area.style, services.serverUrl);
+  const resourceKey = computeResourceKey(style);
+  // A complete pack requests nothing more, and the URLs of a pack cannot be changed.
+  if (area.failure === 'incomplete' || area.resourceKey !== resourceKey) {
+    await services.offlinePacks.deletePack(area.id);
+    await areaList.saveArea(area.id, (current) =>
+      setAreaBytes({ ...current, resourceKey, failure: null }, 0),
+    );
+  }
+  const featureBytes = await storeFeatures(context, area, signal);
+  const request = {
+    area: { ...area, resourceKey },
+    styleUrl: `${services.serverUrl}/styles/${area.style}.json`,
+    ...getPackZoomRange(style, area),
+  };
+  // A resumed pack counts its stored resources again from zero.
+  return downloadPack(services, request, signal, (packBytes) =>
+    areaList.updateArea(area.id, (current) =>
+      setAreaBytes(current, Math.max(current.bytes, featureBytes + packBytes)),
+    ),
+  );
+}
+
+/** Stores the area's GeoJSON and its pack. Never rejects. */
+export async function downloadArea(
+  context: DownloadContext,
+  area: OfflineArea,
+  signal: AbortSignal,
+): Promise<DownloadResult> {
+  const result = await storeParts(context, area, signal).catch((error: unknown) =>
+    error instanceof ServerUnavailableError || error instanceof RequestRejectedError
+      ? 'connection'
+      : 'unknown',
+  );
+  if (result !== 'connection' && result !== 'unknown') return result;
+  if (signal.aborted) return 'aborted';
+  // A full disk appears as a failed write, or as a pack that stops making progress.
+  const availableBytes = await context.services.files.getAvailableBytes().catch(() => Infinity);
+  return availableBytes < RESERVED_DISK_BYTES ? 'disk-full' : result;
+}
