@@ -17,7 +17,7 @@ export interface StoredValue<Value> {
 
 /** Stores one value under `key`. Unreadable text is copied to `unreadable/KEY` before any write. */
 export function createStoredValue<Value>(
-  storage: KeyValueStorage,
+  storage: Omit<KeyValueStorage, 'getEntries'>,
   key: string,
   format: VersionedFormat<Value>,
 ): StoredValue<Value> {

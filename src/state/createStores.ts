@@ -4,6 +4,8 @@ import { createMapStore, type MapStore } from './mapStore';
 import { createMessagesStore, type MessagesStore } from './messagesStore';
 import { createOfflineStore, type OfflineStore } from './offline/offlineStore';
 import { createPermissionsStore, type PermissionsStore } from './permissionsStore';
+import { createPlannerStore, type PlannerStore } from './plannerStore';
+import { createPoiStore, type PoiStore } from './poiStore';
 import { createPositionStore, type PositionStore } from './positionStore';
 import { createRoutesStore, type RoutesStore } from './routesStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -13,6 +15,8 @@ export interface Stores {
   messages: MessagesStore;
   offline: OfflineStore;
   permissions: PermissionsStore;
+  planner: PlannerStore;
+  poi: PoiStore;
   position: PositionStore;
   routes: RoutesStore;
   settings: SettingsStore;
@@ -29,12 +33,27 @@ export function createStores(services: Services): Stores {
   const permissions = createPermissionsStore(services);
   const position = createPositionStore(services, { permissions });
   const map = createMapStore(services, { routes });
+  const planner = createPlannerStore(services, { messages, routes });
+  const poi = createPoiStore(services, { messages });
 
   async function loadStores(): Promise<void> {
     await Promise.all(
-      [settings, routes, offline, permissions, map].map((store) => store.getState().load()),
+      [settings, routes, planner, offline, permissions, map].map((store) =>
+        store.getState().load(),
+      ),
     );
   }
 
-  return { map, messages, offline, permissions, position, routes, settings, loaded: loadStores() };
+  return {
+    map,
+    messages,
+    offline,
+    permissions,
+    planner,
+    poi,
+    position,
+    routes,
+    settings,
+    loaded: loadStores(),
+  };
 }
