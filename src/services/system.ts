@@ -19,6 +19,7 @@ export interface SystemService {
   /** `false` in the background and in a launch with no screen. */
   isForeground: ObservableFlag;
   isOnline: ObservableFlag;
-  openSettings(): Promise<void>;
+  /** Opens the app's page, or the device-wide location switch where the platform allows it. */
+  openSettings(page?: 'location'): Promise<void>;
   openUrl(url: string): Promise<void>;
 }

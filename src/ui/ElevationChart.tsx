@@ -1,20 +1,24 @@
+import { extent } from 'd3-array';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Formatters } from '@core/format/formatters';
+import { measureSection, type RouteProfile } from '@core/route/profile';
+import { sampleElevations } from '@core/route/sampling';
 
 import { AppText } from './AppText';
 import { ChartDrawing } from './ChartDrawing';
-import { createChartGeometry, type ChartSample } from './chartGeometry';
+import { createChartGeometry } from './chartGeometry';
 import { commonStyles } from './commonStyles';
 
+const SAMPLE_COUNT = 120;
 const DRAG_ACTIVATION_DISTANCE = 8;
 const SCREEN_READER_STEP_COUNT = 20;
 
 interface ElevationChartProps {
-  /** Keep its identity stable between renders. */
-  samples: readonly ChartSample[];
+  /** It must have elevations. */
+  profile: RouteProfile;
   /** Of the plot, without the axis labels. At least 56 when the chart takes touches. */
   height: number;
   formatters: Formatters;
@@ -24,11 +28,11 @@ interface ElevationChartProps {
   sunsetM?: number | null;
   selectedM?: number | null;
   /** Called on a tap, during a drag, and by a screen reader's adjust gestures. */
-  onSelect?: (distanceM: number) => void;
+  onSelect?: (alongM: number) => void;
 }
 
 export function ElevationChart({
-  samples,
+  profile,
   height,
   formatters: { formatDistanceText, formatLengthText },
   hasAxisLabels = false,
@@ -39,12 +43,12 @@ export function ElevationChart({
 }: ElevationChartProps): ReactElement {
   const [width, setWidth] = useState(0);
   const geometry = useMemo(
-    () => createChartGeometry(samples, width, height),
-    [samples, width, height],
+    () => createChartGeometry(sampleElevations(profile, SAMPLE_COUNT), width, height),
+    [profile, width, height],
   );
 
   const gesture = useMemo(() => {
-    const selectAt = ({ x }: { x: number }): void => onSelect?.(geometry.toDistanceM(x));
+    const selectAt = ({ x }: { x: number }): void => onSelect?.(geometry.toAlongM(x));
     const isEnabled = onSelect !== undefined;
     return Gesture.Race(
       Gesture.Pan()
@@ -58,14 +62,19 @@ export function ElevationChart({
 
   function stepSelection({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    const stepM = (direction * geometry.lengthM) / SCREEN_READER_STEP_COUNT;
-    onSelect?.(Math.min(Math.max((selectedM ?? progressM ?? 0) + stepM, 0), geometry.lengthM));
+    const stepM = (direction * profile.lengthM) / SCREEN_READER_STEP_COUNT;
+    onSelect?.(Math.min(Math.max((selectedM ?? progressM ?? 0) + stepM, 0), profile.lengthM));
   }
 
-  const toPixel = (distanceM: number | null): number | null =>
-    distanceM === null ? null : Math.round(geometry.toX(distanceM));
-  const lowestText = formatLengthText(geometry.minElevationM);
-  const highestText = formatLengthText(geometry.maxElevationM);
+  const toPixel = (alongM: number | null): number | null =>
+    alongM === null ? null : Math.round(geometry.toX(alongM));
+  const [lowestM = 0, highestM = 0] = useMemo(
+    () => extent(profile.elevation?.elevationsM ?? []),
+    [profile],
+  );
+  const lengthText = formatDistanceText(measureSection(profile, 0, profile.lengthM).distanceM);
+  const lowestText = formatLengthText(lowestM);
+  const highestText = formatLengthText(highestM);
 
   return (
     <View>
@@ -94,7 +103,7 @@ export function ElevationChart({
       {hasAxisLabels && (
         <View style={commonStyles.spreadRow}>
           <AppText>{lowestText}</AppText>
-          <AppText>{formatDistanceText(geometry.lengthM)}</AppText>
+          <AppText>{lengthText}</AppText>
         </View>
       )}
     </View>

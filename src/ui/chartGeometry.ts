@@ -1,10 +1,7 @@
 import { extent } from 'd3-array';
 import { area, line } from 'd3-shape';
 
-export interface ChartSample {
-  distanceM: number;
-  elevationM: number;
-}
+import type { ProfileSample } from '@core/route/sampling';
 
 type Pixel = [x: number, y: number];
 
@@ -14,11 +11,8 @@ const VERTICAL_INSET = 10;
 const MIN_ELEVATION_SPAN_M = 100;
 
 export interface ChartGeometry {
-  lengthM: number;
-  minElevationM: number;
-  maxElevationM: number;
-  toX(distanceM: number): number;
-  toDistanceM(x: number): number;
+  toX(alongM: number): number;
+  toAlongM(x: number): number;
   getY(x: number): number;
   buildLinePath(fromX: number, toX: number): string;
   buildAreaPath(fromX: number, toX: number): string;
@@ -26,17 +20,17 @@ export interface ChartGeometry {
 
 /** Maps `samples`, sorted by distance and starting at 0, to a chart of `width` by `height`. */
 export function createChartGeometry(
-  samples: readonly ChartSample[],
+  samples: readonly ProfileSample[],
   width: number,
   height: number,
 ): ChartGeometry {
-  const lengthM = samples.at(-1)?.distanceM ?? 0;
+  const lengthM = samples.at(-1)?.alongM ?? 0;
   const [minElevationM = 0, maxElevationM = 0] = extent(samples, (sample) => sample.elevationM);
   const spanM = Math.max(maxElevationM - minElevationM, MIN_ELEVATION_SPAN_M);
-  const toX = (distanceM: number): number => (lengthM > 0 ? (distanceM / lengthM) * width : 0);
-  const pixels = samples.map(({ distanceM, elevationM }): Pixel => {
+  const toX = (alongM: number): number => (lengthM > 0 ? (alongM / lengthM) * width : 0);
+  const pixels = samples.map(({ alongM, elevationM }): Pixel => {
     const share = (elevationM - minElevationM) / spanM;
-    return [toX(distanceM), height - VERTICAL_INSET - share * (height - 2 * VERTICAL_INSET)];
+    return [toX(alongM), height - VERTICAL_INSET - share * (height - 2 * VERTICAL_INSET)];
   });
 
   function getY(x: number): number {
@@ -54,11 +48,8 @@ export function createChartGeometry(
   }
 
   return {
-    lengthM,
-    minElevationM,
-    maxElevationM,
     toX,
-    toDistanceM: (x) => (width > 0 ? Math.min(Math.max(x / width, 0), 1) * lengthM : 0),
+    toAlongM: (x) => (width > 0 ? Math.min(Math.max(x / width, 0), 1) * lengthM : 0),
     getY,
     buildLinePath: (fromX, toX) => line()(slicePixels(fromX, toX)) ?? '',
     buildAreaPath: (fromX, toX) => area().y0(height)(slicePixels(fromX, toX)) ?? '',
