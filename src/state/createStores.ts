@@ -7,6 +7,7 @@ import { createPermissionsStore, type PermissionsStore } from './permissionsStor
 import { createPlannerStore, type PlannerStore } from './plannerStore';
 import { createPoiStore, type PoiStore } from './poiStore';
 import { createPositionStore, type PositionStore } from './positionStore';
+import { createRouteImportStore, type RouteImportStore } from './routeImportStore';
 import { createRoutesStore, type RoutesStore } from './routesStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
@@ -18,6 +19,7 @@ export interface Stores {
   planner: PlannerStore;
   poi: PoiStore;
   position: PositionStore;
+  routeImport: RouteImportStore;
   routes: RoutesStore;
   settings: SettingsStore;
   /** Resolves when every store has read its stored state. */
@@ -30,6 +32,7 @@ export function createStores(services: Services): Stores {
   const settings = createSettingsStore(services, { messages });
   const routes = createRoutesStore(services, { messages });
   const offline = createOfflineStore(services, { messages });
+  const routeImport = createRouteImportStore(services, { messages, routes });
   const permissions = createPermissionsStore(services);
   const position = createPositionStore(services, { permissions });
   const map = createMapStore(services, { routes });
@@ -52,6 +55,7 @@ export function createStores(services: Services): Stores {
     planner,
     poi,
     position,
+    routeImport,
     routes,
     settings,
     loaded: loadStores(),

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { colors, radii, sizes, spacing } from '@core/tokens';
+import { AppText } from '@ui/AppText';
+import { commonStyles } from '@ui/commonStyles';
+import { Icon, type IconName } from '@ui/Icon';
+import { Touchable } from '@ui/Touchable';
+
+interface MenuItemProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  /** Disables the item, and is shown below its label. */
+  disabledReason?: string;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+}
+
+export function MenuItem({
+  label,
+  icon,
+  onPress,
+  disabledReason,
+  isBusy = false,
+}: MenuItemProps): ReactElement {
+  const isDisabled = disabledReason !== undefined;
+  return (
+    <Touchable
+      aria-label={isDisabled ? `${label}. ${disabledReason}` : label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={onPress}
+      style={styles.item}
+    >
+      {isBusy ? (
+        <ActivityIndicator size={sizes.icon} aria-hidden />
+      ) : (
+        <Icon name={icon} color={isDisabled ? colors.outline : colors.accent} />
+      )}
+      <View style={commonStyles.fill}>
+        <AppText variant="rowTitle">{label}</AppText>
+        {isDisabled && <AppText>{disabledReason}</AppText>}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.field,
+  },
+});
