@@ -22,10 +22,14 @@ export interface PermissionsState extends Permissions {
 
 export type PermissionsStore = StoreApi<PermissionsState>;
 
+export function canReadLocation({ locationAccess }: Permissions): boolean {
+  return locationAccess === 'granted' || locationAccess === 'approximate';
+}
+
 export function createPermissionsStore(services: Services): PermissionsStore {
   const { location, lockScreen, notifications, system } = services;
 
-  const store = createStore<PermissionsState>()((set, get) => {
+  const store = createStore<PermissionsState>((set, get) => {
     async function readPermission<Key extends keyof Permissions>(
       key: Key,
       result: Promise<Permissions[Key]>,
@@ -50,12 +54,16 @@ export function createPermissionsStore(services: Services): PermissionsStore {
         ]);
       },
       async requestLocationAccess() {
+        // The user can switch location off in quick settings without leaving the app.
+        await get().load();
+        if (get().locationAccess !== 'undetermined') return;
         await readPermission('locationAccess', location.requestAccess());
       },
       async requestBackgroundLocation() {
         await readPermission('backgroundLocation', location.requestBackgroundPermission());
       },
       async requestNotifications() {
+        if (get().notifications !== 'undetermined') return;
         await readPermission('notifications', notifications.requestPermission());
         // On Android the lock-screen display is a notification.
         await readPermission('isLockScreenPermitted', lockScreen.isPermitted());

@@ -4,15 +4,15 @@ import type { TrackPoint } from '@core/models/session';
 import type { Services } from '@services/services';
 import type { Unsubscribe } from '@services/system';
 
-import type { PermissionsStore } from './permissionsStore';
+import { canReadLocation, type PermissionsStore } from './permissionsStore';
 
 export interface PositionState {
   /** The most recent fix. It can be the system's last known fix, so check its age. */
   fix: TrackPoint | null;
-  /** `true` when `fix` comes from the running GPS, and `false` for the system's last known fix. */
-  isLive: boolean;
   /** Degrees clockwise from north; `null` while the compass is off or unavailable. */
   headingDeg: number | null;
+  /** Takes a fix from a source other than the running GPS, if it is newer than `fix`. */
+  applyKnownFix(fix: TrackPoint | null): void;
 }
 
 export type PositionStore = StoreApi<PositionState>;
@@ -22,24 +22,19 @@ export function createPositionStore(
   { location, system }: Services,
   { permissions }: { permissions: PermissionsStore },
 ): PositionStore {
-  const store = createStore<PositionState>()(() => ({
+  const store = createStore<PositionState>((set, get) => ({
     fix: null,
-    isLive: false,
     headingDeg: null,
+    applyKnownFix(fix) {
+      if (fix !== null && fix.t > (get().fix?.t ?? -Infinity)) set({ fix });
+    },
   }));
   let stopSensors: Unsubscribe | null = null;
 
-  async function loadLastKnownFix(): Promise<void> {
-    const lastKnownFix = await location.getLastKnownFix().catch(() => null);
-    const { fix } = store.getState();
-    if (lastKnownFix !== null && (fix === null || lastKnownFix.t > fix.t)) {
-      store.setState({ fix: lastKnownFix, isLive: false });
-    }
-  }
-
   function startSensors(): Unsubscribe {
-    void loadLastKnownFix();
-    const stopGps = location.watchPosition((fix) => store.setState({ fix, isLive: true }));
+    // Without a last known fix, the position appears with the first GPS fix.
+    location.getLastKnownFix().then(store.getState().applyKnownFix, () => undefined);
+    const stopGps = location.watchPosition((fix) => store.setState({ fix }));
     const stopCompass = location.watchHeading((headingDeg) => store.setState({ headingDeg }));
     return () => {
       stopGps();
@@ -49,9 +44,7 @@ export function createPositionStore(
   }
 
   function updateSensors(): void {
-    const { locationAccess } = permissions.getState();
-    const hasAccess = locationAccess === 'granted' || locationAccess === 'approximate';
-    if (hasAccess && system.isForeground.getValue()) {
+    if (canReadLocation(permissions.getState()) && system.isForeground.getValue()) {
       stopSensors ??= startSensors();
     } else {
       stopSensors?.();
