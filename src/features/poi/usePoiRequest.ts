@@ -1,0 +1,39 @@
+import { snapRequestBbox } from '@core/poi/poiCache';
+import { POI_MIN_ZOOM } from '@core/poi/poiOverlay';
+import { useRemoteQuery } from '@features/common/useRemoteQuery';
+import { useIsForeground, useIsOnline } from '@features/common/useSystemFlags';
+import type { MapViewport } from '@services/map';
+import { ServerUnavailableError } from '@services/remoteApi';
+import { useServices } from '@services/ServicesContext';
+import { useAppStore } from '@state/StoresContext';
+
+const STALE_TIME_MS = 3_600_000;
+const OFFLINE_ERROR = new ServerUnavailableError('system.isOnline is false');
+
+/**
+ * Fetches the points of interest of `viewport` into the cache, and returns the error that prevents
+ * it. Callers with the same viewport share one request.
+ */
+export function usePoiRequest(viewport: MapViewport | null): Error | null {
+  const { remoteApi } = useServices();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const showPoi = useAppStore('settings', (state) => state.settings.showPoi);
+  const addPois = useAppStore('poi', (state) => state.addPois);
+  const isNeeded = showPoi && viewport !== null && viewport.zoom >= POI_MIN_ZOOM;
+  const bbox = isNeeded ? snapRequestBbox(viewport.bbox) : null;
+
+  const { error, isSuccess } = useRemoteQuery({
+    queryKey: ['poi', bbox],
+    queryFn: async ({ signal }) => {
+      const pois = bbox === null ? [] : await remoteApi.poi(bbox, signal);
+      await addPois(pois);
+      return pois.length;
+    },
+    enabled: isNeeded && isOnline && isForeground,
+    staleTime: STALE_TIME_MS,
+  });
+
+  if (!isNeeded || isSuccess) return null;
+  return isOnline ? error : OFFLINE_ERROR;
+}
