@@ -1,0 +1,59 @@
+import type { TrackPoint } from '../models/session';
+import { appendStep } from '../pace/steps';
+import { getRouteProfile } from '../route/profile';
+import { isAccurateFix, isValidFix, smoothFix } from './fixes';
+import { findStopStartIndex, hasLeftStop, isStepDue } from './motion';
+import { isOffRoute, updateProgress } from './progress';
+import { getAppliedUntilMs, type Session } from './session';
+import { appendTrackPoint } from './track';
+
+/** Up to this accuracy a fix still moves the progress, as under cliffs or dense forest. */
+const MAX_MATCHED_ACCURACY_M = 100;
+
+function matchFix(session: Session, fix: TrackPoint): Session {
+  if (!session.followedRoute) return session;
+  const profile = getRouteProfile(session.followedRoute);
+  const progress = updateProgress(session.progress, profile, fix, session.track.distanceM);
+  return { ...session, progress };
+}
+
+function recordPosition(session: Session, point: TrackPoint): Session {
+  const { steps, motion, progress, followedRoute } = session;
+  const stopStartIndex = motion.kind === 'moving' ? findStopStartIndex(steps, point) : null;
+  if (stopStartIndex !== null) {
+    // Dropping the steps of the window takes it out of the moving time and the pace.
+    const movingSteps = steps.slice(0, stopStartIndex + 1);
+    return { ...session, steps: movingSteps, motion: { kind: 'stopped', point } };
+  }
+  if (motion.kind === 'moving' && !isStepDue(steps, point)) return session;
+
+  return {
+    ...session,
+    motion: { kind: 'moving' },
+    track: appendTrackPoint(session.track, point),
+    steps: appendStep(steps, {
+      point,
+      profile: followedRoute && getRouteProfile(followedRoute),
+      alongM: followedRoute && !isOffRoute(progress) ? progress.alongM : null,
+      isAfterStop: motion.kind === 'resuming',
+    }),
+  };
+}
+
+/**
+ * Returns the session after `fix`, or `session` itself for a fix that is invalid or not newer than
+ * the last one. The result depends on nothing else, so replaying the journal restores a session.
+ */
+export function applyLocationFix(session: Session, fix: TrackPoint): Session {
+  if (!isValidFix(fix) || fix.t <= getAppliedUntilMs(session)) return session;
+  if (fix.acc > MAX_MATCHED_ACCURACY_M) return { ...session, lastFix: fix };
+
+  const point = isAccurateFix(fix) ? smoothFix(session.position, fix) : null;
+  let next: Session = { ...session, lastFix: fix, position: point ?? session.position };
+  if (next.motion.kind === 'stopped') {
+    if (!hasLeftStop(next.motion.point, point ?? fix)) return next;
+    next = { ...next, motion: { kind: 'resuming' } };
+  }
+  next = matchFix(next, fix);
+  return point ? recordPosition(next, point) : next;
+}

@@ -1,0 +1,110 @@
+import { computeDistanceM } from '../geo/distance';
+import type { TrackPoint } from '../models/session';
+import {
+  createMatchMemory,
+  matchRoutePosition,
+  OFF_ROUTE_DISTANCE_M,
+  type RouteMatch,
+} from '../route/matching';
+import type { RouteProfile } from '../route/profile';
+import { getPositionAt } from '../route/sampling';
+import { isAccurateFix } from './fixes';
+
+const ARRIVAL_DISTANCE_M = 25;
+/** An arrived hiker may walk around within this distance of the end, and must have walked as far. */
+const ARRIVAL_AREA_M = 200;
+const BACKWARD_THRESHOLD_M = 150;
+/** A larger change of progress between two fixes is a jump to another pass, not walking. */
+const MAX_WALKED_ADVANCE_M = 100;
+const OFF_ROUTE_ALERT_DELAY_MS = 30_000;
+/** Less than the off-route distance, so that walking along that boundary alerts only once. */
+const REJOIN_DISTANCE_M = 40;
+
+/** The hiker's relation to the followed route. */
+export interface Progress extends RouteMatch {
+  hasReachedRoute: boolean;
+  hasArrived: boolean;
+  /** Recent net distance walked against the route's direction. */
+  backwardM: number;
+  /** Time of the first accurate fix of the present excursion from the route. */
+  offRouteSinceMs: number | null;
+  /** Time at which the present excursion raised its alert. */
+  offRouteAlertAtMs: number | null;
+}
+
+export function createProgress(alongM: number): Progress {
+  return {
+    alongM,
+    offsetM: 0,
+    memory: createMatchMemory(alongM),
+    hasReachedRoute: false,
+    hasArrived: false,
+    backwardM: 0,
+    offRouteSinceMs: null,
+    offRouteAlertAtMs: null,
+  };
+}
+
+export function isOffRoute({ offsetM }: RouteMatch): boolean {
+  return offsetM > OFF_ROUTE_DISTANCE_M;
+}
+
+export function isWalkingBackwards(progress: Progress): boolean {
+  return progress.backwardM >= BACKWARD_THRESHOLD_M && !progress.hasArrived;
+}
+
+function updateBackwardM(progress: Progress, match: RouteMatch): number {
+  const advanceM = match.alongM - progress.alongM;
+  const isWalked = !isOffRoute(match) && Math.abs(advanceM) <= MAX_WALKED_ADVANCE_M;
+  if (!isWalked || !progress.hasReachedRoute) return progress.backwardM;
+  return Math.min(Math.max(progress.backwardM - advanceM, 0), BACKWARD_THRESHOLD_M * 1.5);
+}
+
+function updateOffRouteAlert(
+  progress: Progress,
+  match: RouteMatch,
+  fix: TrackPoint,
+): Pick<Progress, 'offRouteSinceMs' | 'offRouteAlertAtMs'> {
+  const { offRouteSinceMs, offRouteAlertAtMs } = progress;
+  if (!isAccurateFix(fix) || !progress.hasReachedRoute || progress.hasArrived) {
+    return { offRouteSinceMs, offRouteAlertAtMs };
+  }
+  if (!isOffRoute(match)) {
+    const hasRejoined = match.offsetM <= REJOIN_DISTANCE_M;
+    return { offRouteSinceMs: null, offRouteAlertAtMs: hasRejoined ? null : offRouteAlertAtMs };
+  }
+  const sinceMs = offRouteSinceMs ?? fix.t;
+  const isDue = fix.t - sinceMs >= OFF_ROUTE_ALERT_DELAY_MS;
+  return {
+    offRouteSinceMs: sinceMs,
+    offRouteAlertAtMs: offRouteAlertAtMs ?? (isDue ? fix.t : null),
+  };
+}
+
+/** `walkedM` is the length of the recorded track. */
+export function updateProgress(
+  progress: Progress,
+  profile: RouteProfile,
+  fix: TrackPoint,
+  walkedM: number,
+): Progress {
+  const match = matchRoutePosition(profile, progress.memory, fix);
+  const hasReachedRoute = progress.hasReachedRoute || !isOffRoute(match);
+
+  const hasArrived = progress.hasArrived
+    ? computeDistanceM(fix, getPositionAt(profile, profile.lengthM)) <= ARRIVAL_AREA_M ||
+      (isOffRoute(match) && profile.lengthM - match.alongM <= ARRIVAL_AREA_M)
+    : !isOffRoute(match) &&
+      profile.lengthM - match.alongM <= ARRIVAL_DISTANCE_M &&
+      walkedM >= Math.min(ARRIVAL_AREA_M, profile.lengthM / 2);
+
+  return {
+    ...match,
+    // The approach to a loop can be nearest to its end, which says nothing about progress.
+    memory: hasReachedRoute ? match.memory : progress.memory,
+    hasReachedRoute,
+    hasArrived,
+    backwardM: updateBackwardM(progress, match),
+    ...updateOffRouteAlert(progress, match, fix),
+  };
+}
