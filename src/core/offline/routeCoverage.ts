@@ -1,6 +1,6 @@
 import { computeBbox, containsBbox, expandBbox, intersectBboxes } from '../geo/bbox';
-import type { Bbox, MapStyleName } from '../models/geo';
-import type { RouteShape } from '../models/route';
+import type { Bbox } from '../models/geo';
+import type { RouteShape, RouteSummary } from '../models/route';
 import { AREA_ZOOM_RANGE, type AreaSelection, type OfflineArea } from './area';
 import { listUncoveredBboxes } from './bboxCover';
 
@@ -67,18 +67,18 @@ export function computeRouteCoverage(
 }
 
 /** Returns the area that a one-tap download of the route stores. */
-export function selectRouteArea(routeBbox: Bbox, style: MapStyleName): AreaSelection {
+export function selectRouteArea(routeBbox: Bbox): AreaSelection {
   return {
     bbox: expandBbox(routeBbox, ROUTE_MARGIN_M),
-    style,
+    style: 'topo',
     minZoom: AREA_ZOOM_RANGE.min,
     maxZoom: AREA_ZOOM_RANGE.max,
   };
 }
 
-/** Returns an area that is not done yet and will cover the whole route when it is. */
+/** Returns an area that is not done yet and will cover the route, or was made for it. */
 export function findUnfinishedRouteArea(
-  routeBbox: Bbox,
+  route: Pick<RouteSummary, 'name' | 'bbox'>,
   areas: readonly OfflineArea[],
 ): OfflineArea | undefined {
   return areas.find(
@@ -86,6 +86,21 @@ export function findUnfinishedRouteArea(
       area.state !== 'done' &&
       area.failure !== 'too-large' &&
       area.maxZoom >= MIN_NAVIGATION_ZOOM &&
-      containsBbox(area.bbox, routeBbox),
+      // The area of a route that leaves the server's coverage does not contain the route.
+      (containsBbox(area.bbox, route.bbox) ||
+        (area.name === route.name && intersectBboxes(area.bbox, route.bbox) !== null)),
   );
+}
+
+/** Returns `false` when all that the server has of the route's bbox is stored in detail. */
+export function canImproveCoverage(
+  routeBbox: Bbox,
+  serverCoverage: readonly Bbox[],
+  areas: readonly OfflineArea[],
+): boolean {
+  const { detailed } = listCovers(routeBbox, areas);
+  return serverCoverage.some((coverageBbox) => {
+    const servedPart = intersectBboxes(coverageBbox, routeBbox);
+    return servedPart !== null && !isCovered(servedPart, detailed);
+  });
 }

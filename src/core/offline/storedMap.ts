@@ -8,13 +8,12 @@ import type { LatLon, MapStyleName } from '../models/geo';
 import { getFullDetailZoom, getPackZoomRange } from '../tiles/styleResources';
 import type { OfflineArea } from './area';
 
-/** Why the stored areas cannot draw a view in full. */
+const OVERVIEW_ZOOM = 12;
+
+/** Why the stored areas cannot draw a view in full. `storedView` is a view that they can draw. */
 export type StoredMapGap =
-  | { kind: 'no-areas' }
-  | { kind: 'outside'; nearestArea: OfflineArea }
-  | { kind: 'other-style'; storedStyle: MapStyleName }
-  | { kind: 'zoomed-out'; minZoom: number }
-  | { kind: 'low-detail' };
+  | { kind: 'no-areas' | 'other-style' | 'low-detail' }
+  | { kind: 'outside' | 'zoomed-out'; storedView: { center: LatLon; zoom: number } };
 
 export interface MapView {
   center: LatLon;
@@ -31,9 +30,8 @@ function listDoneAreasAt(position: LatLon, areas: readonly OfflineArea[]): Offli
 
 /** A satellite area also holds the topo tiles, so it draws both styles. */
 function canDrawStyle(area: OfflineArea, styleName: MapStyleName): boolean {
-  return STYLE_TILE_SETS[styleName].every((tileSet) =>
-    STYLE_TILE_SETS[area.style].includes(tileSet),
-  );
+  const storedTileSets = STYLE_TILE_SETS[area.style];
+  return STYLE_TILE_SETS[styleName].every((tileSet) => storedTileSets.includes(tileSet));
 }
 
 /** Returns `preferredStyle`, unless only the other style is stored at `position`. */
@@ -47,14 +45,17 @@ export function chooseStoredStyle(
   return areasHere[0]?.style ?? preferredStyle;
 }
 
-export function findNearestDoneArea(
-  position: LatLon,
-  areas: readonly OfflineArea[],
-): OfflineArea | undefined {
-  return least(
-    areas.filter((area) => area.state === 'done'),
-    (area) => computeDistanceM(position, getBboxCenter(area.bbox)),
-  );
+function findOutsideGap(position: LatLon, areas: readonly OfflineArea[]): StoredMapGap {
+  const storedViews = areas
+    .filter((area) => area.state === 'done')
+    .flatMap(({ coveredBboxes, minZoom }) =>
+      coveredBboxes.map((bbox) => ({
+        center: getBboxCenter(bbox),
+        zoom: Math.max(minZoom, OVERVIEW_ZOOM),
+      })),
+    );
+  const storedView = least(storedViews, ({ center }) => computeDistanceM(position, center));
+  return storedView ? { kind: 'outside', storedView } : { kind: 'no-areas' };
 }
 
 /** Returns `null` when the view's centre is stored at its zoom. `style` is that of `view.styleName`. */
@@ -64,19 +65,21 @@ export function findStoredMapGap(
   areas: readonly OfflineArea[],
 ): StoredMapGap | null {
   const areasHere = listDoneAreasAt(view.center, areas);
-  const [firstArea] = areasHere;
-  if (firstArea === undefined) {
-    const nearestArea = findNearestDoneArea(view.center, areas);
-    return nearestArea ? { kind: 'outside', nearestArea } : { kind: 'no-areas' };
-  }
-  const ranges = areasHere
-    .filter((area) => canDrawStyle(area, view.styleName))
-    .map((area) => getPackZoomRange(style, area));
-  if (ranges.length === 0) return { kind: 'other-style', storedStyle: firstArea.style };
+  if (areasHere.length === 0) return findOutsideGap(view.center, areas);
 
+  const ranges = areasHere.map((area) => getPackZoomRange(style, area));
   const minZoom = Math.min(...ranges.map((range) => range.minZoom));
-  if (view.zoom < minZoom) return { kind: 'zoomed-out', minZoom };
+  if (view.zoom < minZoom) {
+    // A camera animation can end just below its target, so the target is not the limit itself.
+    return { kind: 'zoomed-out', storedView: { center: view.center, zoom: minZoom + 0.5 } };
+  }
   const tileZoom = Math.min(Math.floor(view.zoom), getFullDetailZoom(style));
-  const isStored = ranges.some((range) => range.minZoom <= tileZoom && tileZoom <= range.maxZoom);
-  return isStored ? null : { kind: 'low-detail' };
+  const areasAtZoom = areasHere.filter((area) => {
+    const range = getPackZoomRange(style, area);
+    return range.minZoom <= tileZoom && tileZoom <= range.maxZoom;
+  });
+  if (areasAtZoom.length === 0) return { kind: 'low-detail' };
+  return areasAtZoom.some((area) => canDrawStyle(area, view.styleName))
+    ? null
+    : { kind: 'other-style' };
 }

@@ -1,17 +1,16 @@
 import type { AreaFeatures } from '@core/api/schemas';
-import type { Bbox } from '@core/models/geo';
 import type { OfflineArea } from '@core/offline/area';
-import { listDoneAreasIn, mergeAreaFeatures } from '@core/offline/areaFeatures';
+import { mergeAreaFeatures } from '@core/offline/areaFeatures';
 import { markAreaFailed } from '@core/offline/areaTransitions';
 import type { AreaRepository } from '@data/areaRepository';
 
 import type { AreaList } from './areaList';
 
-/** Returns a function that reads the GeoJSON of the done areas that intersect a bbox. */
+/** Returns a function that reads and merges the GeoJSON of areas. An unreadable file fails its area. */
 export function createFeatureLoader(
   repository: AreaRepository,
   areaList: AreaList,
-): (bbox: Bbox) => Promise<AreaFeatures> {
+): (areas: readonly OfflineArea[]) => Promise<AreaFeatures> {
   // Holds the files of the latest call only, so that memory does not grow with the area count.
   let cache = new Map<OfflineArea, Promise<AreaFeatures | null>>();
 
@@ -21,8 +20,7 @@ export function createFeatureLoader(
     return features;
   }
 
-  return async (bbox) => {
-    const areas = listDoneAreasIn(bbox, areaList.getAreas());
+  return async (areas) => {
     cache = new Map(areas.map((area) => [area, cache.get(area) ?? readFeatures(area)]));
     const collections = await Promise.all(cache.values());
     return mergeAreaFeatures(collections.filter((collection) => collection !== null));

@@ -7,7 +7,7 @@ import { buildMapStyle } from '@core/map/style/buildMapStyle';
 import type { Bbox } from '@core/models/geo';
 import type { Place } from '@core/models/place';
 import { areaDefinitionSchema, type AreaSelection, type OfflineArea } from '@core/offline/area';
-import { listHuts } from '@core/offline/areaFeatures';
+import { listDoneAreasIn, listHuts } from '@core/offline/areaFeatures';
 import {
   canResumeArea,
   createEmptyArea,
@@ -46,8 +46,8 @@ export interface OfflineState {
   pauseArea(id: string): Promise<void>;
   resumeArea(id: string): Promise<void>;
   deleteArea(id: string): Promise<void>;
-  /** Returns the huts, via ferratas and trail names of the done areas that intersect `bbox`. */
-  loadFeatures(bbox: Bbox): Promise<AreaFeatures>;
+  /** Returns the huts, via ferratas and trail names of `areas`, which must be done. */
+  loadFeatures(areas: readonly OfflineArea[]): Promise<AreaFeatures>;
   loadHuts(bbox: Bbox): Promise<Place[]>;
   /** Returns the bytes that packs and GeoJSON files occupy. */
   getStorageBytes(): Promise<number>;
@@ -188,12 +188,15 @@ export function createOfflineStore(
       await queue.runExclusively(() => removeStoredArea(area));
     },
 
-    async loadFeatures(bbox) {
+    async loadFeatures(areas) {
       await verified;
-      return loadFeatures(bbox);
+      return loadFeatures(areas);
     },
 
-    loadHuts: async (bbox) => listHuts(await store.getState().loadFeatures(bbox), bbox),
+    async loadHuts(bbox) {
+      await verified;
+      return listHuts(await loadFeatures(listDoneAreasIn(bbox, getAreas())), bbox);
+    },
 
     async getStorageBytes() {
       const featureSizes = await repository.getFeatureSizes();
