@@ -19,6 +19,8 @@ export interface ImportContext {
   client: ClientBase;
   region: Region;
   elevationModel: ElevationModel;
+  /** Root of the static files being served. It does not exist before the first import. */
+  previousReleaseDirectory: string;
   /** Root of the static files that go live when the import succeeds. */
   releaseDirectory: string;
   /** Starts empty, and is served at `/regions/<region.name>/`. */

@@ -9,7 +9,7 @@ export const SPRITE_PATH = 'sprites/map';
 /** Width of a pin icon in points: a white glyph in a ringed black disc. */
 export const PIN_ICON_SIZE = 36;
 
-export type PinKind = PlaceKind | 'poi' | 'shelter' | 'drinking_water' | 'viewpoint' | 'parking';
+export type PinKind = PlaceKind | 'poi' | 'shelter' | 'water' | 'campsite' | 'viewpoint';
 
 export const FOREST_PATTERN_NAME = 'forest';
 

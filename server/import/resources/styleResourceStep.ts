@@ -1,0 +1,12 @@
+import type { ImportStep } from '../importStep';
+import { writeGlyphs } from './writeGlyphs';
+import { writeSprites } from './writeSprites';
+
+export const styleResourceStep: ImportStep = {
+  title: 'Writing glyphs and icons',
+  async run({ releaseDirectory }) {
+    await writeGlyphs(releaseDirectory);
+    await writeSprites(releaseDirectory);
+    return 'done';
+  },
+};
