@@ -6,19 +6,18 @@ export const DEFAULT_DATABASE_URL = 'postgres://duskline:duskline@localhost:5432
 
 const commaSeparatedSchema = z
   .string()
-  .transform((text) => text.split(',').map((item) => item.trim()))
-  .default([]);
+  .transform((text) => text.split(',').map((item) => item.trim()));
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).default(DEFAULT_DATABASE_URL),
-  STATIC_DIRECTORY: z.string().default('var'),
+  STATIC_DIRECTORY: z.string().default('var/static'),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  TRUSTED_PROXIES: commaSeparatedSchema,
-  CORS_ORIGINS: commaSeparatedSchema,
-  API_RATE_LIMIT: z.coerce.number().int().positive().default(600),
-  ROUTE_RATE_LIMIT: z.coerce.number().int().positive().default(120),
+  TRUSTED_PROXIES: commaSeparatedSchema.default(['loopback']),
+  CORS_ORIGINS: commaSeparatedSchema.default([]),
+  API_RATE_LIMIT: z.coerce.number().int().positive().default(1200),
+  ROUTE_RATE_LIMIT: z.coerce.number().int().positive().default(300),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 

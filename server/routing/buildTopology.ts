@@ -1,0 +1,92 @@
+import { bisectLeft } from 'd3-array';
+
+import { computeDistanceM } from '@core/geo/distance';
+
+import type { Topology } from './graph';
+import type { WayProfile } from './wayProfile';
+import { BARRIER_NODE_ID, INSERTED_NODE_ID, type WayTable } from './wayTable';
+
+/** Returns the sorted ids of the nodes that occur more than once. */
+function findJunctionNodeIds(nodeIds: Float64Array): Float64Array {
+  return nodeIds
+    .filter((id) => id !== INSERTED_NODE_ID && id !== BARRIER_NODE_ID)
+    .sort()
+    .filter((id, index, sortedIds) => id === sortedIds[index + 1] && id !== sortedIds[index - 1]);
+}
+
+function computeSegmentLengthsM({ lats, lons, pointOffsets, profiles }: WayTable): Float32Array {
+  const lengthsM = new Float32Array(lats.length);
+  profiles.forEach((_, way) => {
+    for (let point = pointOffsets[way]!; point < pointOffsets[way + 1]! - 1; point++) {
+      lengthsM[point] = computeDistanceM(
+        { lat: lats[point]!, lon: lons[point]! },
+        { lat: lats[point + 1]!, lon: lons[point + 1]! },
+      );
+    }
+  });
+  return lengthsM;
+}
+
+/** Groups the arcs by their start vertex, with a counting sort. */
+function buildAdjacency(
+  arcStartVertices: readonly number[],
+  vertexCount: number,
+): Pick<Topology, 'arcOffsets' | 'outgoingArcs'> {
+  const arcOffsets = new Uint32Array(vertexCount + 1);
+  for (const vertex of arcStartVertices) arcOffsets[vertex + 1]! += 1;
+  for (let vertex = 0; vertex < vertexCount; vertex++) {
+    arcOffsets[vertex + 1]! += arcOffsets[vertex]!;
+  }
+  const nextOffsets = arcOffsets.slice();
+  const outgoingArcs = new Uint32Array(arcStartVertices.length);
+  arcStartVertices.forEach((vertex, arc) => {
+    outgoingArcs[nextOffsets[vertex]!++] = arc;
+  });
+  return { arcOffsets, outgoingArcs };
+}
+
+/** Splits the ways into edges at junctions and barriers. */
+export function buildTopology(ways: WayTable): Topology {
+  const { nodeIds, pointOffsets } = ways;
+  const junctionNodeIds = findJunctionNodeIds(nodeIds);
+  let vertexCount = junctionNodeIds.length;
+
+  function findJunctionVertex(point: number): number | null {
+    const vertex = bisectLeft(junctionNodeIds, nodeIds[point]!);
+    return junctionNodeIds[vertex] === nodeIds[point] ? vertex : null;
+  }
+
+  const edgeProfiles: WayProfile[] = [];
+  const arcStartPoints: number[] = [];
+  const arcStartVertices: number[] = [];
+  function addArc(startPoint: number): void {
+    arcStartPoints.push(startPoint);
+    // Each side of a barrier gets a vertex of its own, which disconnects them.
+    arcStartVertices.push(findJunctionVertex(startPoint) ?? vertexCount++);
+  }
+
+  ways.profiles.forEach((profile, way) => {
+    const lastPoint = pointOffsets[way + 1]! - 1;
+    let edgeStartPoint = pointOffsets[way]!;
+    for (let point = edgeStartPoint + 1; point <= lastPoint; point++) {
+      const isBarrier = nodeIds[point] === BARRIER_NODE_ID;
+      if (point === lastPoint || isBarrier || findJunctionVertex(point) !== null) {
+        edgeProfiles.push(profile);
+        addArc(edgeStartPoint);
+        addArc(point);
+        edgeStartPoint = point;
+      }
+    }
+  });
+
+  return {
+    lats: ways.lats,
+    lons: ways.lons,
+    elevationsM: ways.elevationsM,
+    segmentLengthsM: computeSegmentLengthsM(ways),
+    edgeProfiles,
+    arcStartPoints: Uint32Array.from(arcStartPoints),
+    arcStartVertices: Uint32Array.from(arcStartVertices),
+    ...buildAdjacency(arcStartVertices, vertexCount),
+  };
+}
