@@ -1,7 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { afterEach, beforeEach, jest } from '@jest/globals';
-import { format } from 'node:util';
+import { format, TextDecoder } from 'node:util';
+
+// Where Buffer exists, @exodus/bytes assumes Node's TextDecoder and not Expo's UTF-8-only one.
+// A phone has no Buffer, so there the library uses its own decoders.
+Object.assign(globalThis, { TextDecoder });
 
 const consoleMessages: string[] = [];
 
