@@ -1,6 +1,7 @@
 import { computeDestination } from '@core/geo/distance';
 import type { GeometryPoint } from '@core/models/geo';
 
+import { Emitter } from './Emitter';
 import { HikePath } from './HikePath';
 import type { StandInClock } from './StandInClock';
 import type { StandInLocation } from './StandInLocation';
@@ -21,6 +22,7 @@ export class SimulatedHiker {
   hasSignal = true;
   accuracyM = 6;
   fixIntervalS = 5;
+  readonly pathChanges = new Emitter<readonly GeometryPoint[]>();
   private path: HikePath | null = null;
 
   constructor(
@@ -31,6 +33,7 @@ export class SimulatedHiker {
   /** Puts the hiker on `geometry`, which may be a single point, and emits a fix there. */
   async setPath(geometry: readonly GeometryPoint[], distanceAlongM = 0): Promise<void> {
     this.path = new HikePath(geometry);
+    this.pathChanges.emit(geometry);
     this.distanceAlongM = distanceAlongM;
     this.activity = { kind: 'stand' };
     await this.emitFix();

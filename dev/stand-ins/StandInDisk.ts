@@ -2,16 +2,10 @@ import { Emitter } from './Emitter';
 
 const DEFAULT_AVAILABLE_BYTES = 20e9;
 
-export interface DiskChange {
-  key: string;
-  /** `null` when the entry was deleted. */
-  text: string | null;
-}
-
 /** Text entries in memory, for the key-value storage or the file storage. */
 export class StandInDisk {
   readonly entries = new Map<string, string>();
-  readonly changes = new Emitter<DiskChange>();
+  readonly changedKeys = new Emitter<string>();
   /** Writes fail while this is 0. They do not reduce it. */
   availableBytes = DEFAULT_AVAILABLE_BYTES;
 
@@ -26,11 +20,11 @@ export class StandInDisk {
   protected writeEntry(key: string, text: string): void {
     if (this.availableBytes === 0) throw new Error(`ENOSPC: no space left to write ${key}`);
     this.entries.set(key, text);
-    this.changes.emit({ key, text });
+    this.changedKeys.emit(key);
   }
 
   protected deleteEntry(key: string): void {
     this.entries.delete(key);
-    this.changes.emit({ key, text: null });
+    this.changedKeys.emit(key);
   }
 }
