@@ -1,0 +1,97 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { chromium, type Browser } from '@playwright/test';
+
+import { PHONES } from '@dev/preview/phones';
+
+import { CONTEXT_OPTIONS, getLaunchOptions } from './harness/chromium';
+import { writeContactSheets, type Screenshot } from './harness/contactSheet';
+import { PreviewDriver, type PreviewAddresses } from './harness/PreviewDriver';
+import { loadPreviewStates, type PreviewState } from './harness/previewState';
+import { applyVariant, VARIANTS } from './harness/variants';
+
+const { values: options } = parseArgs({
+  options: {
+    state: { type: 'string', default: '' },
+    size: { type: 'string', default: '' },
+    preview: { type: 'string' },
+    server: { type: 'string' },
+    scale: { type: 'string', default: '1' },
+    output: { type: 'string', default: 'build/screenshots' },
+  },
+});
+const states = loadPreviewStates().filter(({ name }) => new RegExp(options.state).test(name));
+const variants = VARIANTS.filter(({ name }) => new RegExp(options.size).test(name));
+const screenshotsByVariant = new Map(variants.map((variant) => [variant, [] as Screenshot[]]));
+
+function getFilePath(directory: string, state: PreviewState): string {
+  return path.join(options.output, directory, `${state.name.replace('/', '.')}.png`);
+}
+
+function reportProblems(label: string, problems: string[]): void {
+  for (const problem of new Set(problems)) {
+    console.log(`  ${label}: ${problem.slice(0, 600)}`);
+    process.exitCode = 1;
+  }
+}
+
+async function captureVariants(preview: PreviewDriver, state: PreviewState): Promise<void> {
+  await preview.launch();
+  await state.arrange(preview);
+  for (const [variant, screenshots] of screenshotsByVariant) {
+    await applyVariant(preview, variant);
+    await preview.waitUntilSettled();
+    const filePath = getFilePath(variant.name, state);
+    await preview.page.screenshot({ path: filePath });
+    screenshots.push({ caption: state.name, filePath });
+    reportProblems(variant.name, await preview.controls.auditScreen());
+  }
+}
+
+async function captureState(
+  browser: Browser,
+  addresses: PreviewAddresses,
+  state: PreviewState,
+): Promise<void> {
+  console.log(state.name);
+  const page = await browser.newPage({
+    ...CONTEXT_OPTIONS,
+    deviceScaleFactor: Number(options.scale),
+  });
+  const preview = new PreviewDriver(page, addresses);
+  try {
+    await captureVariants(preview, state);
+  } catch (error) {
+    const filePath = getFilePath('failed', state);
+    await page.screenshot({ path: filePath });
+    reportProblems(`failed, see ${filePath}`, [String(error)]);
+  }
+  reportProblems('console', preview.consoleMessages);
+  await page.close();
+}
+
+async function captureStates(addresses: PreviewAddresses): Promise<void> {
+  const browser = await chromium.launch(getLaunchOptions());
+  try {
+    for (const state of states) await captureState(browser, addresses, state);
+  } finally {
+    await browser.close();
+  }
+  for (const [{ name, phoneSize }, screenshots] of screenshotsByVariant) {
+    const { width, height } = PHONES[phoneSize];
+    const pathPrefix = path.join(options.output, `sheet-${name}`);
+    for (const filePath of await writeContactSheets(screenshots, { width, height }, pathPrefix)) {
+      console.log(`Contact sheet: ${filePath}`);
+    }
+  }
+}
+
+async function main(): Promise<void> {
+  if (states.length === 0 || variants.length === 0) {
+    throw new Error(`Nothing matches --state "${options.state}" and --size "${options.size}"`);
+  }
+  await captureStates({ previewUrl: options.preview!, serverUrl: options.server });
+}
+
+void main();
