@@ -1,5 +1,7 @@
 import type { Services } from '@services/services';
 
+import { connectLocationTracking } from './connectLocationTracking';
+import { connectLockScreen } from './lockScreen/connectLockScreen';
 import { createMapStore, type MapStore } from './mapStore';
 import { createMessagesStore, type MessagesStore } from './messagesStore';
 import { createOfflineStore, type OfflineStore } from './offline/offlineStore';
@@ -9,6 +11,8 @@ import { createPoiStore, type PoiStore } from './poiStore';
 import { createPositionStore, type PositionStore } from './positionStore';
 import { createRouteImportStore, type RouteImportStore } from './routeImportStore';
 import { createRoutesStore, type RoutesStore } from './routesStore';
+import type { SessionStore } from './session/sessionState';
+import { createSessionStore } from './session/sessionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
 export interface Stores {
@@ -21,6 +25,7 @@ export interface Stores {
   position: PositionStore;
   routeImport: RouteImportStore;
   routes: RoutesStore;
+  session: SessionStore;
   settings: SettingsStore;
   /** Resolves when every store has read its stored state. */
   loaded: Promise<void>;
@@ -32,6 +37,7 @@ export function createStores(services: Services): Stores {
   const settings = createSettingsStore(services, { messages });
   const routes = createRoutesStore(services, { messages });
   const offline = createOfflineStore(services, { messages });
+  const session = createSessionStore(services, { messages, offline, routes, settings });
   const routeImport = createRouteImportStore(services, { messages, routes });
   const permissions = createPermissionsStore(services);
   const position = createPositionStore(services, { permissions });
@@ -45,6 +51,10 @@ export function createStores(services: Services): Stores {
         store.getState().load(),
       ),
     );
+    // Restoring a session needs the settings, and can save it to the routes.
+    await session.getState().load();
+    connectLocationTracking(services, { messages, permissions, position, session });
+    connectLockScreen(services, { session, settings });
   }
 
   return {
@@ -57,6 +67,7 @@ export function createStores(services: Services): Stores {
     position,
     routeImport,
     routes,
+    session,
     settings,
     loaded: loadStores(),
   };

@@ -3,6 +3,8 @@ import { wrapDegrees } from '../route/sampling';
 
 /** Less accurate fixes are not recorded, and count neither for pace nor for stops. */
 const MAX_ACCURATE_M = 30;
+/** A fix dated further ahead is corrupt, and would make every later fix look like a repeat. */
+const MAX_CLOCK_SKEW_MS = 24 * 3_600_000;
 const POSITION_TIME_CONSTANT_MS = 4000;
 const ELEVATION_TIME_CONSTANT_MS = 10_000;
 
@@ -18,9 +20,13 @@ export function isValidFix({ t, lat, lon, ele = 0, acc }: TrackPoint): boolean {
 }
 
 /** Returns the valid fixes later than `afterMs`, in time order, and one for each timestamp. */
-export function selectNewFixes(fixes: readonly TrackPoint[], afterMs: number): TrackPoint[] {
+export function selectNewFixes(
+  fixes: readonly TrackPoint[],
+  afterMs: number,
+  nowMs: number,
+): TrackPoint[] {
   return fixes
-    .filter((fix) => isValidFix(fix) && fix.t > afterMs)
+    .filter((fix) => isValidFix(fix) && fix.t > afterMs && fix.t <= nowMs + MAX_CLOCK_SKEW_MS)
     .sort((first, second) => first.t - second.t || first.acc - second.acc)
     .filter((fix, index, sortedFixes) => fix.t !== sortedFixes[index - 1]?.t);
 }
