@@ -1,4 +1,4 @@
-// Draws the app's icons and splash image. Run it with `tsx dev/phone/drawAppIcons.ts`.
+// Draws the app icons and the splash image. Run it with `npm run icons`.
 
 import { mkdir } from 'node:fs/promises';
 import { dirname } from 'node:path';

@@ -11,7 +11,7 @@ import {
   type ViewState,
 } from '@maplibre/maplibre-react-native';
 import type { Feature } from 'geojson';
-import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import type { LatLon } from '@core/models/geo';
 import { sizes } from '@core/tokens';
@@ -57,6 +57,8 @@ export function MapView({
   const isLoadedRef = useRef(false);
   const pendingTargetRef = useRef<CameraTarget | null>(null);
   const [initialViewState] = useState(() => toViewState(initialCamera));
+  // Map would serialise a style object on every render.
+  const mapStyleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
 
   async function moveCamera(target: CameraTarget, durationMs: number): Promise<void> {
     if (!isLoadedRef.current) {
@@ -105,7 +107,7 @@ export function MapView({
   return (
     <Map
       ref={mapRef}
-      mapStyle={mapStyle}
+      mapStyle={mapStyleJson}
       // A SurfaceView ignores rounded corners and flashes during screen transitions.
       androidView="texture"
       preferredFramesPerSecond={FRAMES_PER_SECOND}
