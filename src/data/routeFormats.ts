@@ -49,16 +49,17 @@ const entrySchema = z.object({
   /** `null` unless the route is of kind `recorded`. */
   session: sessionRecordSchema.nullable(),
 });
-export type RouteEntry = z.infer<typeof entrySchema>;
 
 const metadataSchema = entrySchema.extend({ waypoints: z.array(waypointSchema) });
 export type RouteMetadata = z.infer<typeof metadataSchema>;
 
-const recordSchema = entrySchema.extend({
-  id: z.string(),
-  /** Byte offset of the metadata line in the route's file. */
-  metadataOffset: z.int().nonnegative(),
-});
+const recordSchema = entrySchema
+  .extend({
+    id: z.string(),
+    /** Byte offset of the metadata line in the route's file. */
+    metadataOffset: z.int().nonnegative(),
+  })
+  .refine(({ id, summary }) => id === summary.id);
 export type RouteRecord = z.infer<typeof recordSchema>;
 
 /** First line of a route's file. It is ASCII, so its length is also its size in bytes. */

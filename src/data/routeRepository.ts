@@ -140,8 +140,9 @@ export function createRouteRepository(
     },
 
     async deleteRoute(id) {
-      await collection.remove(id);
+      // On a full disk the key-value database needs the space that the file frees.
       await files.deleteFile(getFilePath(id));
+      await collection.remove(id);
     },
 
     async getStorageBytes() {

@@ -20,7 +20,7 @@ export type ImportStatus =
 export interface RouteImportState {
   status: ImportStatus;
   pickDocument(): Promise<void>;
-  /** A document that arrives during another import, or while an error shows, waits its turn. */
+  /** A document that arrives during another import is queued. */
   importDocument(document: ExternalDocument): Promise<void>;
   /** Cancels a running import, or dismisses an error. */
   closeImport(): void;
@@ -89,7 +89,7 @@ export function createRouteImportStore(
 
       async importDocument(document) {
         waitingDocuments.push(document);
-        if (get().status.phase === 'idle') await importNextDocument();
+        if (get().status.phase !== 'running') await importNextDocument();
       },
 
       closeImport() {

@@ -5,9 +5,12 @@ import { formatDate } from '@core/format/time';
 import type { RouteSummary } from '@core/models/route';
 import { spacing } from '@core/tokens';
 import { useFormatters } from '@features/common/useFormatters';
+import { COVERAGE_LABELS } from '@features/offline/RouteCoverageLabel';
+import { useRouteCoverage } from '@features/offline/useRouteCoverage';
 import { useServices } from '@services/ServicesContext';
 import { AppText } from '@ui/AppText';
 import { commonStyles } from '@ui/commonStyles';
+import { Icon } from '@ui/Icon';
 import { IconButton } from '@ui/IconButton';
 import { Touchable } from '@ui/Touchable';
 
@@ -36,11 +39,14 @@ export const RouteRow = memo(function RouteRow({
   const ascent = summary.ascentM === null ? 'unknown' : formatLengthText(summary.ascentM);
   const kind = KIND_LABELS[summary.kind];
   const date = formatDate(Date.parse(summary.createdAt), clock.getNowMs());
+  const coverage = useRouteCoverage(summary);
+  const coverageLabel = coverage && COVERAGE_LABELS[coverage];
+  const spokenParts = [summary.name, distance, `ascent ${ascent}`, kind, date, coverageLabel?.text];
 
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={`${summary.name}, ${distance}, ascent ${ascent}, ${kind} ${date}`}
+        aria-label={spokenParts.filter(Boolean).join(', ')}
         onPress={() => onOpen(summary)}
         onLongPress={() => onOpenMenu(summary.id)}
         style={styles.body}
@@ -54,6 +60,12 @@ export const RouteRow = memo(function RouteRow({
             {`${distance}\u00A0· ↑\u00A0${ascent}`}
           </AppText>
           <AppText>{`${kind}\u00A0· ${date.replaceAll(' ', '\u00A0')}`}</AppText>
+          {coverageLabel && (
+            <View style={styles.coverage}>
+              <Icon name={coverageLabel.icon} size={20} />
+              <AppText style={commonStyles.shrink}>{coverageLabel.text}</AppText>
+            </View>
+          )}
         </View>
       </Touchable>
       <IconButton
@@ -68,6 +80,7 @@ export const RouteRow = memo(function RouteRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  coverage: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   body: {
     flex: 1,
     flexDirection: 'row',

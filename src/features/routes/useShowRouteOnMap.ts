@@ -7,12 +7,20 @@ export const UNREADABLE_ROUTE_MESSAGE = 'This route could not be read.';
 
 /** Returns a function that selects a route and goes to the Map tab, where Start follows it. */
 export function useShowRouteOnMap(): (routeId: string) => Promise<void> {
-  const { map, messages } = useStores();
+  const { map, messages, session } = useStores();
   return useCallback(
     async (routeId) => {
-      if (await map.getState().selectRoute(routeId)) router.navigate('/');
-      else messages.getState().showMessage(UNREADABLE_ROUTE_MESSAGE);
+      const { showMessage } = messages.getState();
+      const runningSession = session.getState().session;
+      if (runningSession !== null && runningSession.routeId !== routeId) {
+        showMessage('Stop your hike first, then open another route.');
+      } else if (runningSession !== null || (await map.getState().selectRoute(routeId))) {
+        if (router.canDismiss()) router.dismissAll();
+        router.navigate('/');
+      } else {
+        showMessage(UNREADABLE_ROUTE_MESSAGE);
+      }
     },
-    [map, messages],
+    [map, messages, session],
   );
 }

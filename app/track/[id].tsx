@@ -1,0 +1,1 @@
+export { TrackSummaryScreen as default } from '@features/routes/TrackSummaryScreen';
