@@ -21,23 +21,30 @@ export function createStoredValue<Value>(
   key: string,
   format: VersionedFormat<Value>,
 ): StoredValue<Value> {
-  let unreadableText: string | null = null;
+  let isUnreadable = false;
+  let pendingCopy: Promise<void> | null = null;
 
+  async function copyStoredText(): Promise<void> {
+    // The text is read again, because the failure may have been in reading it.
+    const text = await storage.getItem(key).catch(() => null);
+    if (text !== null) await storage.setItem(`unreadable/${key}`, text);
+    isUnreadable = false;
+  }
+
+  /** Concurrent writes share one copy, so that none copies what another has just written. */
   async function preserveUnreadableText(): Promise<void> {
-    if (unreadableText === null) return;
-    await storage.setItem(`unreadable/${key}`, unreadableText);
-    unreadableText = null;
+    if (isUnreadable) pendingCopy ??= copyStoredText().finally(() => (pendingCopy = null));
+    await pendingCopy;
   }
 
   return {
     async load() {
-      let text: string | null = null;
       try {
-        text = await storage.getItem(key);
+        const text = await storage.getItem(key);
         return { value: text === null ? null : format.parse(text), isUnreadable: false };
       } catch {
-        unreadableText = text;
-        return { value: null, isUnreadable: true };
+        isUnreadable = true;
+        return { value: null, isUnreadable };
       }
     },
     async save(value) {

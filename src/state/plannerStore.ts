@@ -102,19 +102,17 @@ export function createPlannerStore(
       selectedPlace: null,
 
       async load() {
-        const loaded = await repository.draft.load().catch(() => null);
-        if (loaded?.value) set({ draft: loaded.value, hasUnsavedChanges: true });
-        if (loaded === null || loaded.isUnreadable) {
-          showMessage('Your unsaved plan could not be read.');
-        }
+        const { value, isUnreadable } = await repository.draft.load();
+        if (value) set({ draft: value, hasUnsavedChanges: true });
+        if (isUnreadable) showMessage('Your unsaved plan could not be read.');
       },
 
       async loadResult() {
         const { draft, result, hasUnsavedChanges } = get();
         if (result !== null || !hasUnsavedChanges) return;
         // Without a readable result, the planner offers to compute it again.
-        const loaded = await repository.result.load().catch(() => null);
-        if (loaded?.value && get().draft === draft) set({ result: get().result ?? loaded.value });
+        const { value } = await repository.result.load();
+        if (get().draft === draft) set({ result: get().result ?? value });
       },
 
       addWaypoint({ lat, lon, label }, role) {

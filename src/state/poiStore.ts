@@ -23,34 +23,30 @@ export function createPoiStore(
   { messages }: { messages: MessagesStore },
 ): PoiStore {
   const repository = createPoiRepository(files);
-  // Resolves to `false` after a failed read; a write would then replace entries that were not read.
-  let cacheRead: Promise<boolean> | null = null;
+  let cacheRead: Promise<void> | null = null;
 
   return createStore<PoiState>()((set, get) => {
-    async function readCache(): Promise<boolean> {
-      const loaded = await repository.load().catch(() => null);
-      if (loaded?.value) set({ pois: loaded.value });
-      if (loaded === null || loaded.isUnreadable) {
+    async function readCache(): Promise<void> {
+      const { value, isUnreadable } = await repository.load();
+      if (value) set({ pois: value });
+      if (isUnreadable) {
         messages.getState().showMessage('The saved points of interest could not be read.');
       }
-      return loaded !== null;
     }
 
     return {
       pois: [],
 
-      async loadCache() {
-        await (cacheRead ??= readCache());
-      },
+      loadCache: () => (cacheRead ??= readCache()),
 
       async addPois(fetchedPois) {
-        const isWritable = await (cacheRead ??= readCache());
+        await get().loadCache();
         if (fetchedPois.length === 0) return;
         const fetchedAt = new Date(clock.getNowMs()).toISOString();
         const pois = mergeIntoCache(get().pois, fetchedPois, fetchedAt);
         set({ pois });
         // A failed write leaves the stored cache intact, and the next reply writes it again.
-        if (isWritable) await repository.save(pois).catch(() => undefined);
+        await repository.save(pois).catch(() => undefined);
       },
     };
   });

@@ -24,6 +24,8 @@ export interface SheetProps {
   onSwipe?: (direction: 'up' | 'down') => void;
   /** Scrolls when the sheet runs out of height. */
   children?: ReactNode;
+  /** `children` is a list that scrolls itself and sets its own side padding. */
+  hasOwnScroll?: boolean;
   /** Stays visible below `children`. */
   footer?: ReactNode;
 }
@@ -35,6 +37,7 @@ export function Sheet({
   onClose,
   onSwipe,
   children,
+  hasOwnScroll = false,
   footer,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -68,16 +71,20 @@ export function Sheet({
           {header}
         </View>
       </GestureDetector>
-      <ScrollView
-        style={styles.scroll}
-        contentContainerStyle={styles.content}
-        alwaysBounceVertical={false}
-        indicatorStyle="white"
-        persistentScrollbar
-        keyboardShouldPersistTaps="handled"
-      >
-        {children}
-      </ScrollView>
+      {hasOwnScroll ? (
+        children
+      ) : (
+        <ScrollView
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+          alwaysBounceVertical={false}
+          indicatorStyle="white"
+          persistentScrollbar
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </ScrollView>
+      )}
       {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </Animated.View>
   );

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { WAYPOINT_COUNT_RANGE } from '../api/schemas';
 import { waypointSchema, type Route } from '../models/route';
+import { formatCoordinates } from '../search/places';
+
+export const MY_POSITION_LABEL = 'My position';
 
 /** A draft's waypoints are ordered by their index. */
 const draftWaypointSchema = waypointSchema.omit({ order: true });
@@ -67,4 +70,8 @@ export function isDraftFull(draft: Draft): boolean {
 
 export function canComputeDraft(draft: Draft): boolean {
   return draft.waypoints.length >= WAYPOINT_COUNT_RANGE.min;
+}
+
+export function getWaypointLabel(waypoint: DraftWaypoint): string {
+  return waypoint.label ?? formatCoordinates(waypoint);
 }

@@ -4,7 +4,7 @@ import { routeReplySchema, routeRequestSchema, type RouteRequest } from '../api/
 import type { RoutePlan } from '../library/buildRoute';
 import { normalizeName } from '../library/routeName';
 import type { Route } from '../models/route';
-import { createDraftFromRoute, type Draft } from './draft';
+import { createDraftFromRoute, MY_POSITION_LABEL, type Draft } from './draft';
 
 /** A computed route, with the request that it answers. */
 export const planResultSchema = z.object({ request: routeRequestSchema, reply: routeReplySchema });
@@ -38,8 +38,8 @@ export function buildRoutePlan(name: string, draft: Draft, { reply }: PlanResult
 }
 
 function describeDraft({ waypoints, roundTrip }: Draft): string {
-  const startLabel = waypoints[0]?.label;
-  const endLabel = waypoints.at(-1)?.label;
+  const labels = waypoints.map(({ label }) => (label === MY_POSITION_LABEL ? undefined : label));
+  const [startLabel, endLabel] = [labels[0], labels.at(-1)];
   if (roundTrip) return `${endLabel ?? startLabel ?? 'Planned'} round trip`;
   if (endLabel) return startLabel ? `${startLabel} to ${endLabel}` : endLabel;
   return startLabel ? `Route from ${startLabel}` : '';

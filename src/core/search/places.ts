@@ -4,6 +4,7 @@ import type { Formatters } from '../format/formatters';
 import { computeDistanceM } from '../geo/distance';
 import type { LatLon } from '../models/geo';
 import { placePropertiesSchema, type Place, type PlaceKind } from '../models/place';
+import { formatDegrees } from '../share/positionMessage';
 
 const KIND_LABELS: Record<PlaceKind, string> = {
   settlement: 'Settlement',
@@ -19,7 +20,7 @@ const KIND_LABELS: Record<PlaceKind, string> = {
 const COORDINATES_ID = 'coordinates';
 
 export function formatCoordinates({ lat, lon }: LatLon): string {
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+  return `${formatDegrees(lat)}, ${formatDegrees(lon)}`;
 }
 
 /** A position without a name: typed coordinates, or a tapped point. */

@@ -6,6 +6,8 @@ export interface TextPart {
   isMatch: boolean;
 }
 
+const NON_ASCII_CHARACTER = /[^ -~]/g;
+
 function foldCharacter(character: string): string {
   const baseLetter = character.normalize('NFD').charAt(0).toLowerCase();
   return BASE_LETTERS[baseLetter] ?? baseLetter;
@@ -13,7 +15,7 @@ function foldCharacter(character: string): string {
 
 /** Removes case and accents. The result has the indices of `text`, which must be in NFC. */
 function foldText(text: string): string {
-  return text.split('').map(foldCharacter).join('');
+  return text.replace(NON_ASCII_CHARACTER, foldCharacter).toLowerCase();
 }
 
 function splitWords(query: string): string[] {

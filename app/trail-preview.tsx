@@ -1,0 +1,1 @@
+export { TrailPreviewScreen as default } from '@features/trail-preview/TrailPreviewScreen';
