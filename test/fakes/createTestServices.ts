@@ -47,7 +47,7 @@ export function terminateProcess(services: TestServices): void {
   location.backgroundTask = null;
   system.isForeground.removeAllListeners();
   system.isOnline.removeAllListeners();
-  for (const pack of offlinePacks.packs.values()) pack.observer = null;
+  for (const pack of offlinePacks.packs.values()) pack.listener = null;
 }
 
 export function setDiskFull({ files, storage }: TestServices, isFull: boolean): void {

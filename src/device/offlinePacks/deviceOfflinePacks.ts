@@ -14,11 +14,7 @@ import { getDatabaseBytes } from './databaseSize';
 import { createPackMetadata, parsePackMetadata } from './packMetadata';
 
 const NOT_FOUND_MESSAGE = 'status code 404';
-
-async function findPack(areaId: string): Promise<OfflinePack | undefined> {
-  const packs = await OfflineManager.getPacks();
-  return packs.find((pack) => parsePackMetadata(pack.metadata)?.id === areaId);
-}
+const INITIALIZATION_DELAY_MS = 100;
 
 /** Both native modules resolve with `null` for an unknown pack, contrary to the typings. */
 async function readNativeStatus(pack: OfflinePack): Promise<OfflinePackStatus | null> {
@@ -41,6 +37,20 @@ export function createDeviceOfflinePacks(): OfflinePackService {
     if (error.message.includes(NOT_FOUND_MESSAGE)) packIdsWithSkippedResources.add(pack.id);
   };
 
+  // On Android the library is initialised on the UI thread after its import, and a call before
+  // that throws. Timers also fire from the UI thread, so this one is queued behind it.
+  const initialized = new Promise((resolve) => setTimeout(resolve, INITIALIZATION_DELAY_MS));
+
+  async function listPacks(): Promise<OfflinePack[]> {
+    await initialized;
+    return OfflineManager.getPacks();
+  }
+
+  async function findPack(areaId: string): Promise<OfflinePack | undefined> {
+    const packs = await listPacks();
+    return packs.find((pack) => parsePackMetadata(pack.metadata)?.id === areaId);
+  }
+
   function toPackStatus(status: OfflinePackStatus): PackStatus {
     return {
       isComplete: status.state === 'complete',
@@ -53,7 +63,7 @@ export function createDeviceOfflinePacks(): OfflinePackService {
 
   return {
     async listPackAreas() {
-      const packs = await OfflineManager.getPacks();
+      const packs = await listPacks();
       return packs.flatMap((pack) => parsePackMetadata(pack.metadata) ?? []);
     },
 
@@ -95,7 +105,7 @@ export function createDeviceOfflinePacks(): OfflinePackService {
     },
 
     async getStoredBytes() {
-      const packs = await OfflineManager.getPacks();
+      const packs = await listPacks();
       const databaseBytes = getDatabaseBytes();
       if (databaseBytes !== null) return databaseBytes;
       const statuses = await Promise.all(packs.map(readNativeStatus));

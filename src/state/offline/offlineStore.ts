@@ -188,15 +188,9 @@ export function createOfflineStore(
       await queue.runExclusively(() => removeStoredArea(area));
     },
 
-    async loadFeatures(areas) {
-      await verified;
-      return loadFeatures(areas);
-    },
+    loadFeatures,
 
-    async loadHuts(bbox) {
-      await verified;
-      return listHuts(await loadFeatures(listDoneAreasIn(bbox, getAreas())), bbox);
-    },
+    loadHuts: async (bbox) => listHuts(await loadFeatures(listDoneAreasIn(bbox, getAreas())), bbox),
 
     async getStorageBytes() {
       const featureSizes = await repository.getFeatureSizes();

@@ -1,0 +1,272 @@
+import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
+
+import { MAX_AREA_BYTES, type OfflineArea } from '@core/offline/area';
+import { setDiskFull, terminateProcess, type TestServices } from '@test/fakes/createTestServices';
+import { COMPLETE_PACK_STATUS } from '@test/fakes/fakeOfflinePacks';
+import { AREA_BBOX, buildArea, buildManifest, SELECTION } from '@test/offline/offlineSamples';
+import { createOfflineTestServices, storeDoneArea } from '@test/offline/offlineTestServices';
+
+import { createMessagesStore, type MessagesStore } from '../messagesStore';
+import { STALL_TIMEOUT_MS } from './downloadPack';
+import { createOfflineStore, type OfflineStore } from './offlineStore';
+
+let services: TestServices;
+let messages: MessagesStore;
+let store: OfflineStore;
+
+const runPendingTasks = (): Promise<void> => jest.advanceTimersByTimeAsync(10);
+const getArea = (): OfflineArea => store.getState().areas[0]!;
+const listStates = (): string[] => store.getState().areas.map((area) => area.state);
+
+async function launchApp(): Promise<void> {
+  jest.clearAllTimers();
+  terminateProcess(services);
+  messages = createMessagesStore();
+  store = createOfflineStore(services, { messages });
+  await store.getState().load();
+  await runPendingTasks();
+}
+
+async function startArea(): Promise<string> {
+  await store.getState().createArea('Valley', SELECTION, buildManifest());
+  await runPendingTasks();
+  return getArea().id;
+}
+
+async function completePack(id: string): Promise<void> {
+  await runPendingTasks();
+  services.offlinePacks.reportStatus(id, COMPLETE_PACK_STATUS);
+  await runPendingTasks();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  services = createOfflineTestServices();
+  services.offlinePacks.completesImmediately = false;
+  await launchApp();
+});
+
+afterEach(() => void jest.clearAllTimers());
+
+describe('downloads', () => {
+  it('runs one area at a time, oldest first', async () => {
+    const firstId = await startArea();
+    await startArea();
+    await startArea();
+
+    await completePack(firstId);
+
+    expect(listStates()).toEqual(['queued', 'downloading', 'done']);
+  });
+
+  it('fails the area when its GeoJSON cannot be fetched', async () => {
+    services.offlinePacks.completesImmediately = true;
+    services.backend.mode = 'failing';
+
+    await startArea();
+
+    expect(getArea()).toMatchObject({ state: 'failed', failure: 'connection' });
+  });
+
+  it('stops a download that passes the size limit', async () => {
+    const id = await startArea();
+
+    services.offlinePacks.reportStatus(id, { bytes: MAX_AREA_BYTES + 1 });
+    await runPendingTasks();
+
+    expect(getArea()).toMatchObject({ state: 'failed', failure: 'too-large' });
+    expect(services.offlinePacks.packs.get(id)?.listener).toBeNull();
+  });
+
+  it('does not resume an area that passed the size limit', async () => {
+    const id = await startArea();
+    services.offlinePacks.reportStatus(id, { bytes: MAX_AREA_BYTES + 1 });
+    await runPendingTasks();
+
+    await store.getState().resumeArea(id);
+
+    expect(getArea().state).toBe('failed');
+  });
+
+  it('does not fail a slow download that makes progress', async () => {
+    const id = await startArea();
+
+    for (const bytes of [1, 2, 3]) {
+      await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS - 5000);
+      services.offlinePacks.reportStatus(id, { bytes });
+    }
+
+    expect(getArea().state).toBe('downloading');
+  });
+
+  it('does not count time in the background as a stall', async () => {
+    await startArea();
+    services.system.isForeground.setValue(false);
+
+    await jest.advanceTimersByTimeAsync(10 * STALL_TIMEOUT_MS);
+
+    expect(getArea().state).toBe('downloading');
+  });
+
+  it('attributes a stall to a full disk when no space is left', async () => {
+    await startArea();
+    setDiskFull(services, true);
+
+    await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
+
+    expect(getArea().failure).toBe('disk-full');
+  });
+
+  it('starts a queued area when the network returns', async () => {
+    services.system.isOnline.setValue(false);
+    await startArea();
+
+    services.system.isOnline.setValue(true);
+    await runPendingTasks();
+
+    expect(getArea().state).toBe('downloading');
+  });
+
+  it('continues after a resume that directly follows a pause', async () => {
+    const id = await startArea();
+
+    await Promise.all([store.getState().pauseArea(id), store.getState().resumeArea(id)]);
+    await completePack(id);
+
+    expect(getArea().state).toBe('done');
+  });
+
+  it('counts the space that queued areas need against a new area', async () => {
+    await startArea();
+    services.files.availableBytes = 50_000_000 + 1.5 * getArea().estimatedBytes;
+
+    const blocker = await store.getState().createArea('Second', SELECTION, buildManifest());
+
+    expect(blocker?.kind).toBe('no-space');
+  });
+});
+
+describe('deleteArea', () => {
+  it('leaves nothing of an area that is downloading', async () => {
+    const id = await startArea();
+
+    await store.getState().deleteArea(id);
+
+    const { files, offlinePacks, storage } = services;
+    expect([files.entries.size, storage.entries.size, offlinePacks.packs.size]).toEqual([0, 0, 0]);
+  });
+
+  it('suspends the running download while another pack is deleted', async () => {
+    const doneId = await startArea();
+    await completePack(doneId);
+    const runningId = await startArea();
+    let wasActive: boolean | undefined;
+    services.offlinePacks.deletePack = async () => {
+      wasActive = services.offlinePacks.packs.get(runningId)?.listener !== null;
+    };
+
+    await store.getState().deleteArea(doneId);
+    await runPendingTasks();
+
+    expect({ wasActive, states: listStates() }).toEqual({
+      wasActive: false,
+      states: ['downloading'],
+    });
+  });
+
+  it('keeps the area listed and says so when the pack cannot be deleted', async () => {
+    const id = await startArea();
+    services.offlinePacks.deletePack = () => Promise.reject(new Error('database is locked'));
+
+    await store.getState().deleteArea(id);
+
+    expect(listStates()).toEqual(['failed']);
+    expect(messages.getState().queue).toEqual(['Could not delete “Valley”. Try again.']);
+  });
+});
+
+describe('after a restart', () => {
+  beforeEach(() => storeDoneArea(services, buildArea()));
+
+  it('fails a done area whose pack is gone', async () => {
+    services.offlinePacks.packs.clear();
+
+    await launchApp();
+
+    expect(getArea()).toMatchObject({ state: 'failed', failure: 'missing' });
+  });
+
+  it('fails a done area whose GeoJSON file is gone', async () => {
+    services.files.entries.clear();
+
+    await launchApp();
+
+    expect(getArea()).toMatchObject({ state: 'failed', failure: 'missing' });
+  });
+
+  it('fails an area that was stored under another server address', async () => {
+    services.serverUrl = 'https://maps.example';
+
+    await launchApp();
+
+    expect(getArea()).toMatchObject({ state: 'failed', failure: 'outdated' });
+  });
+
+  it('replaces the pack of an outdated area on resume', async () => {
+    services.serverUrl = 'https://maps.example';
+    await launchApp();
+
+    await store.getState().resumeArea('area-1');
+    await completePack('area-1');
+    await launchApp();
+
+    const styleUrl = services.offlinePacks.packs.get('area-1')?.request.styleUrl;
+    expect([getArea().state, styleUrl]).toEqual(['done', 'https://maps.example/styles/topo.json']);
+  });
+
+  it('keeps an unreadable record and rebuilds its area from the pack', async () => {
+    services.storage.entries.set('areas/area-1', '{"version":');
+
+    await launchApp();
+
+    expect(getArea()).toMatchObject({ name: 'Marmot valley', state: 'done' });
+    expect(services.storage.entries.get('unreadable/areas/area-1')).toBe('{"version":');
+  });
+
+  it('reports a failed verification when the pack store cannot be read', async () => {
+    services.offlinePacks.listPackAreas = () => Promise.reject(new Error('database is corrupt'));
+
+    await launchApp();
+
+    expect(store.getState().verification).toBe('failed');
+  });
+
+  it('loads 50 areas without reading a file or making a request', async () => {
+    for (let number = 2; number <= 50; number++) {
+      await storeDoneArea(services, buildArea({ id: `area-${number}` }));
+    }
+
+    await launchApp();
+
+    expect(listStates()).toEqual(Array(50).fill('done'));
+    expect([...services.files.readPaths, ...services.backend.requests]).toEqual([]);
+  });
+
+  it('lists a hut of two overlapping areas once', async () => {
+    await storeDoneArea(services, buildArea({ id: 'area-2' }));
+    await launchApp();
+
+    expect(await store.getState().loadHuts(AREA_BBOX)).toEqual([
+      { id: 'n1', kind: 'hut', label: 'Marmot Hut', lat: 46.497, lon: 8.488, elevationM: 1900 },
+    ]);
+  });
+
+  it('fails an area whose GeoJSON turns out to be unreadable', async () => {
+    services.files.entries.set('areas/area-1.json', '{"version":1,');
+    await launchApp();
+
+    await store.getState().loadHuts(AREA_BBOX);
+
+    expect(getArea()).toMatchObject({ state: 'failed', failure: 'missing' });
+  });
+});

@@ -1,0 +1,33 @@
+import type { Manifest } from '@core/api/manifest';
+import type { OfflineArea } from '@core/offline/area';
+import { createAreaRepository } from '@data/areaRepository';
+
+import { createTestServices, type TestServices } from '../fakes/createTestServices';
+import { COMPLETE_PACK_STATUS } from '../fakes/fakeOfflinePacks';
+import { buildManifest, FEATURES } from './offlineSamples';
+
+/** Test services whose backend, in its mode `success`, answers with `manifest` and `FEATURES`. */
+export function createOfflineTestServices(manifest: Manifest = buildManifest()): TestServices {
+  const services = createTestServices();
+  const { backend } = services;
+  const { handleRequest } = backend;
+  const bodies: Record<string, unknown> = { '/manifest.json': manifest, '/features': FEATURES };
+  backend.handleRequest = (request) => {
+    const reply = handleRequest(request);
+    const body = backend.mode === 'success' ? bodies[request.path] : undefined;
+    return { ...reply, body: body ?? reply.body };
+  };
+  return services;
+}
+
+/** Stores the record, the GeoJSON and a complete pack, as an earlier launch would have. */
+export async function storeDoneArea(services: TestServices, area: OfflineArea): Promise<void> {
+  const repository = createAreaRepository(services.storage, services.files);
+  await repository.save(area);
+  await repository.saveFeatures(area.id, FEATURES);
+  services.offlinePacks.packs.set(area.id, {
+    request: { area, styleUrl: '', minZoom: area.minZoom, maxZoom: area.maxZoom },
+    status: COMPLETE_PACK_STATUS,
+    listener: null,
+  });
+}
