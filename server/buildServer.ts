@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream';
 
 import cors from '@fastify/cors';
-import fastify, { type FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { ServerConfig } from './config';
@@ -30,7 +30,7 @@ export async function buildServer(
 ): Promise<FastifyInstance> {
   const server = fastify({
     logger: buildLoggerOptions(config.logLevel, logStream),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,

@@ -35,7 +35,12 @@ async function startServer(): Promise<void> {
     server.log.info({ signal }, 'shutting down');
     await server.close();
   });
-  await server.listen({ host: config.host, port: config.port });
+  await server.listen({
+    host: config.host,
+    port: config.port,
+    listenTextResolver: () => 'listening',
+  });
+  server.log.info({ addresses: server.addresses() }, 'server started');
 }
 
 startServer().catch((error: unknown) => {

@@ -4,6 +4,9 @@ import type { FastifyError, FastifyReply, FastifyRequest, FastifyServerOptions }
 
 import type { ServerConfig } from '../config';
 
+/** Our own messages are plain words. Some of Fastify's warnings quote the URL. */
+const PLAIN_MESSAGE = /^[a-z ,-]*$/i;
+
 /**
  * Logs must not reveal where a hiker is or plans to go. URLs hold coordinates, tile numbers and
  * queries, and error messages can quote them, so these serializers pass on neither.
@@ -16,6 +19,7 @@ export function buildLoggerOptions(
     level,
     stream,
     serializers: {
+      msg: (message: string) => (PLAIN_MESSAGE.test(message) ? message : 'omitted'),
       req: (request) => ({ method: request.method }),
       err: (error: FastifyError) => ({
         type: error.name,

@@ -9,7 +9,7 @@ import type { Candidate, TermPatterns } from './findCandidates';
 const MAX_RESULT_COUNT = 15;
 
 // A score is the match score plus the importance (0 to 1), less the distance penalty.
-const MATCH_SCORES = { wholeName: 4.2, nameEnd: 3.3, nameStart: 3, phrase: 2.7, allWords: 2.2 };
+const MATCH_SCORES = { wholeName: 4.2, nameEnd: 3.1, nameStart: 3, phrase: 2.7, allWords: 2.2 };
 const TYPO_PENALTY = 2.2;
 /** The penalty is 1 at nine times this distance, and grows by 1 for each further factor of 10. */
 const DISTANCE_SCALE_M = 2_000;
