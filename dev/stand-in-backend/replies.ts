@@ -6,6 +6,7 @@ import {
   type RouteReply,
 } from '@core/api/schemas';
 import { containsPosition } from '@core/geo/bbox';
+import { buildMapStyle } from '@core/map/style/buildMapStyle';
 import { bboxSchema } from '@core/models/geo';
 
 import features from './replies/features.json';
@@ -27,6 +28,8 @@ export interface StandInRequest {
   path: string;
   query: Record<string, string>;
   body?: unknown;
+  /** The address that the request was sent to, which a style's URLs start with. */
+  baseUrl?: string;
 }
 
 export interface StandInReply {
@@ -68,7 +71,7 @@ function getPoiReply(bboxText = ''): StandInReply {
   return { status: 200, body: CANNED_POIS.filter((item) => containsPosition(bbox.data, item)) };
 }
 
-export function getSuccessReply({ path, query, body }: StandInRequest): StandInReply {
+export function getSuccessReply({ path, query, body, baseUrl = '' }: StandInRequest): StandInReply {
   switch (path) {
     case '/route':
       return getRouteReply(body);
@@ -80,6 +83,10 @@ export function getSuccessReply({ path, query, body }: StandInRequest): StandInR
       return { status: 200, body: imagery };
     case '/features':
       return { status: 200, body: features };
+    case '/styles/topo.json':
+      return { status: 200, body: buildMapStyle('topo', baseUrl) };
+    case '/styles/satellite.json':
+      return { status: 200, body: buildMapStyle('satellite', baseUrl) };
     case '/manifest.json':
       return { status: 200, body: manifest };
     default:

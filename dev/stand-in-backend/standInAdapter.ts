@@ -7,6 +7,7 @@ function toStandInRequest(config: InternalAxiosRequestConfig): StandInRequest {
   const parameters = Object.entries(config.params ?? {}).filter(([, value]) => value !== undefined);
   return {
     path: config.url ?? '/',
+    baseUrl: config.baseURL,
     query: Object.fromEntries(parameters.map(([name, value]) => [name, String(value)])),
     body: typeof config.data === 'string' ? JSON.parse(config.data) : undefined,
   };

@@ -12,6 +12,7 @@ import {
   routeReplySchema,
   searchReplySchema,
 } from '@core/api/schemas';
+import { mapStyleSchema } from '@core/tiles/styleResources';
 import { RequestRejectedError, ServerUnavailableError, type RemoteApi } from '@services/remoteApi';
 
 const TIMEOUT_MS = 10_000;
@@ -99,6 +100,9 @@ export function createRemoteApi(serverUrl: string, options: RemoteApiOptions = {
         params: { bbox: bbox.join(',') },
         signal,
       }),
+
+    getMapStyle: (name, signal) =>
+      sendRequest(mapStyleSchema, { url: `/styles/${name}.json`, signal }),
 
     getManifest: (signal) => sendRequest(manifestSchema, { url: '/manifest.json', signal }),
   };

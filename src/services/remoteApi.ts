@@ -1,6 +1,8 @@
+import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+
 import type { Manifest } from '@core/api/manifest';
 import type { AreaFeatures, Poi, RouteReply, RouteRequest, TrailImage } from '@core/api/schemas';
-import type { Bbox, LatLon } from '@core/models/geo';
+import type { Bbox, LatLon, MapStyleName } from '@core/models/geo';
 import type { Place } from '@core/models/place';
 
 /** A 4xx reply other than 429. `message` is the server's text for the hiker. */
@@ -16,5 +18,7 @@ export interface RemoteApi {
   imagery(position: LatLon, signal?: AbortSignal): Promise<TrailImage[]>;
   poi(bbox: Bbox, signal?: AbortSignal): Promise<Poi[]>;
   getAreaFeatures(bbox: Bbox, signal?: AbortSignal): Promise<AreaFeatures>;
+  /** Returns the style that an offline pack downloads. */
+  getMapStyle(name: MapStyleName, signal?: AbortSignal): Promise<StyleSpecification>;
   getManifest(signal?: AbortSignal): Promise<Manifest>;
 }

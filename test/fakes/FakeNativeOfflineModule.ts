@@ -134,7 +134,7 @@ export class FakeNativeOfflineModule {
   }
 
   private listRequiredUrls(pack: NativePack): string[] {
-    const [, serverUrl = '', name] = /^(https?:.*)\/styles\/(\w+)\.json$/.exec(pack.mapStyle) ?? [];
+    const [, serverUrl = '', name] = /^(https?:.*)\/styles\/(\w+)\.json/.exec(pack.mapStyle) ?? [];
     if (pack.skippedUrls.has(pack.mapStyle)) return [];
     const style = buildMapStyle(mapStyleNameSchema.parse(name), serverUrl);
     const { tileUrls, styleResourceUrls } = listPackUrls(style, pack.bounds, pack);

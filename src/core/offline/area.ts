@@ -35,8 +35,12 @@ export const areaDefinitionSchema = areaSelectionSchema.extend({
 export type AreaDefinition = z.infer<typeof areaDefinitionSchema>;
 
 const areaFailureSchema = z.enum([
-  /** No progress within the timeout, or the server refused the GeoJSON. */
+  /** The server did not answer, or the pack made no progress within the timeout. */
   'connection',
+  /** A 4xx reply, as for an area with too many trails. */
+  'refused',
+  /** The served style has other URLs or fonts than the style that the app displays. */
+  'incompatible',
   'disk-full',
   'too-large',
   /** The pack completed without tiles or without some glyphs or icons. */

@@ -1,7 +1,17 @@
 import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { z } from 'zod';
 
 const DEFAULT_TILE_SIZE = 512;
 const DEFAULT_MAX_ZOOM = 22;
+
+/** Checks the outline of a style that comes from the server. */
+export const mapStyleSchema = z
+  .looseObject({
+    version: z.literal(8),
+    sources: z.record(z.string(), z.looseObject({ tiles: z.array(z.string()).optional() })),
+    layers: z.array(z.looseObject({ layout: z.looseObject({}).optional() })),
+  })
+  .pipe(z.custom<StyleSpecification>());
 
 export interface TileSource {
   id: string;

@@ -13,8 +13,7 @@ import { Notice } from '@ui/Notice';
 import { ProgressBar } from '@ui/ProgressBar';
 import { SecondaryButton } from '@ui/SecondaryButton';
 
-import { formatAreaStatus } from './offlineText';
-import { COVERAGE_LABELS } from './RouteCoverageLabel';
+import { COVERAGE_LABELS, formatAreaStatus } from './offlineText';
 import { useRouteCoverage } from './useRouteCoverage';
 import { useRouteDownload } from './useRouteDownload';
 

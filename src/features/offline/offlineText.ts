@@ -2,11 +2,18 @@ import { formatBytes, joinQuantity } from '@core/format/quantities';
 import type { MapStyleName } from '@core/models/geo';
 import { MAX_AREA_BYTES, type AreaFailure, type OfflineArea } from '@core/offline/area';
 import type { DownloadBlocker, DownloadEstimate } from '@core/offline/downloadEstimate';
-import { MIN_NAVIGATION_ZOOM } from '@core/offline/routeCoverage';
+import { MIN_NAVIGATION_ZOOM, type RouteCoverage } from '@core/offline/routeCoverage';
+import type { IconName } from '@ui/Icon';
 
 export const STYLE_LABELS: Record<MapStyleName, string> = { topo: 'Topo', satellite: 'Satellite' };
 
-export function formatSize(byteCount: number): string {
+export const COVERAGE_LABELS: Record<RouteCoverage, { text: string; icon: IconName }> = {
+  full: { text: 'Map ready offline', icon: 'check-circle' },
+  partial: { text: 'Map partly offline', icon: 'circle-half-full' },
+  none: { text: 'No offline map', icon: 'cloud-outline' },
+};
+
+function formatSize(byteCount: number): string {
   return joinQuantity(formatBytes(byteCount));
 }
 
@@ -14,6 +21,8 @@ const SIZE_LIMIT_TEXT = formatSize(MAX_AREA_BYTES);
 
 export const FAILURE_TEXTS: Record<AreaFailure, string> = {
   connection: 'Check your connection, then resume.',
+  refused: 'The server refused this area. Try again, or choose a smaller one.',
+  incompatible: 'The server’s map does not match this app. Update Duskline or try again later.',
   'disk-full': 'Your phone is full. Free some space, then resume.',
   'too-large': `It is over the ${SIZE_LIMIT_TEXT} limit. Delete it and choose a smaller area.`,
   incomplete: 'The server left out part of the map. Try again later.',

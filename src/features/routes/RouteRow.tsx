@@ -5,7 +5,7 @@ import { formatDate } from '@core/format/time';
 import type { RouteSummary } from '@core/models/route';
 import { spacing } from '@core/tokens';
 import { useFormatters } from '@features/common/useFormatters';
-import { COVERAGE_LABELS } from '@features/offline/RouteCoverageLabel';
+import { COVERAGE_LABELS } from '@features/offline/offlineText';
 import { useRouteCoverage } from '@features/offline/useRouteCoverage';
 import { useServices } from '@services/ServicesContext';
 import { AppText } from '@ui/AppText';

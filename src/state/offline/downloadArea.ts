@@ -14,6 +14,7 @@ export interface DownloadContext {
   services: Pick<Services, 'files' | 'offlinePacks' | 'remoteApi' | 'serverUrl' | 'system'>;
   repository: AreaRepository;
   areaList: AreaList;
+  showMessage: (text: string) => void;
 }
 
 /** Returns the size of the GeoJSON file. A readable file from an earlier attempt is kept. */
@@ -40,6 +41,10 @@ async function storeParts(
   const { services, areaList } = context;
   const style = buildMapStyle(area.style, services.serverUrl);
   const resourceKey = computeResourceKey(style);
+  // A server with a wrong PUBLIC_URL would fill the pack under URLs that the map never requests.
+  const servedStyle = await services.remoteApi.getMapStyle(area.style, signal);
+  if (computeResourceKey(servedStyle) !== resourceKey) return 'incompatible';
+
   // A complete pack requests nothing more, and the URLs of a pack cannot be changed.
   if (area.failure === 'incomplete' || area.resourceKey !== resourceKey) {
     await services.offlinePacks.deletePack(area.id);
@@ -50,7 +55,8 @@ async function storeParts(
   const featureBytes = await storeFeatures(context, area, signal);
   const request = {
     area: { ...area, resourceKey },
-    styleUrl: `${services.serverUrl}/styles/${area.style}.json`,
+    // The query keeps the pack from reusing an older style that another pack has stored.
+    styleUrl: `${services.serverUrl}/styles/${area.style}.json?key=${encodeURIComponent(resourceKey)}`,
     ...getPackZoomRange(style, area),
   };
   // A resumed pack counts its stored resources again from zero.
@@ -67,11 +73,12 @@ export async function downloadArea(
   area: OfflineArea,
   signal: AbortSignal,
 ): Promise<DownloadResult> {
-  const result = await storeParts(context, area, signal).catch((error: unknown) =>
-    error instanceof ServerUnavailableError || error instanceof RequestRejectedError
-      ? 'connection'
-      : 'unknown',
-  );
+  const result = await storeParts(context, area, signal).catch((error: unknown) => {
+    if (error instanceof ServerUnavailableError) return 'connection';
+    if (!(error instanceof RequestRejectedError)) return 'unknown';
+    context.showMessage(error.message);
+    return 'refused';
+  });
   if (result !== 'connection' && result !== 'unknown') return result;
   if (signal.aborted) return 'aborted';
   // A full disk appears as a failed write, or as a pack that stops making progress.

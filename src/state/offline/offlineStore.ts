@@ -88,7 +88,7 @@ export function createOfflineStore(
       }
     },
   };
-  const queue = createDownloadQueue({ services, repository, areaList });
+  const queue = createDownloadQueue({ services, repository, areaList, showMessage });
   const loadFeatures = createFeatureLoader(repository, areaList);
 
   async function verifyStoredAreas(): Promise<void> {
