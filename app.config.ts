@@ -107,6 +107,7 @@ const plugins: ExpoConfig['plugins'] = [
   // Expo applies the changes of the first plugin last, so these two see those of the libraries.
   './plugins/withoutPushEntitlement',
   './plugins/withoutBackgroundFetch',
+  './plugins/withoutRepeatedDocumentIntent',
   'expo-router',
   '@bacons/apple-targets',
   '@maplibre/maplibre-react-native',

@@ -108,6 +108,11 @@ describe('the Android project', () => {
     assert.ok(mimeTypes.includes('application/octet-stream'));
   });
 
+  it('ignores a document that Android delivers a second time', () => {
+    const source = project.readText('android/app/src/main/java/app/duskline/MainActivity.kt');
+    assert.match(source, /FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY.*super\.onCreate/s);
+  });
+
   it('links MapLibre', () => {
     assert.ok('@maplibre/maplibre-react-native' in project.listAndroidReactNativeModules());
   });

@@ -16,10 +16,11 @@ import { createSystemService } from './systemService';
 
 export function createDeviceServices(): Services {
   const serverUrl = getServerUrl();
+  const system = createSystemService();
   return {
     serverUrl,
     clock: { getNowMs: () => Date.now() },
-    documents: createDocumentService(),
+    documents: createDocumentService(system.isForeground),
     files: createFileStorage(),
     location: createLocationService(),
     lockScreen: createLockScreen(),
@@ -29,6 +30,6 @@ export function createDeviceServices(): Services {
     remoteApi: createRemoteApi(serverUrl),
     sharing: createSharingService(),
     storage: createKeyValueStorage(),
-    system: createSystemService(),
+    system,
   };
 }

@@ -1,10 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { isDocumentUrl } from '@core/documentUrl';
 import type { DocumentService, ExternalDocument } from '@services/documents';
+import type { ObservableFlag } from '@services/system';
 
 /** The last segment of an Android content URI is a file name for some providers, else an id. */
 function getOpenedFileName(url: string): string | null {
@@ -12,12 +13,18 @@ function getOpenedFileName(url: string): string | null {
   return /[^/:]+\.gpx$/i.exec(path)?.[0] ?? null;
 }
 
+/** For "Open with", iOS copies the file into the app's inbox, where backups would keep it. */
+function isInboxCopy(file: File): boolean {
+  // The URL that iOS passes can have a /private prefix that the document directory lacks.
+  const inboxPath = new URL(Paths.join(Paths.document, 'Inbox')).pathname;
+  return file.uri.includes(`${inboxPath}/`);
+}
+
 async function readFileBytes(uri: string): Promise<Uint8Array> {
   const file = new File(uri);
   const bytes = await file.bytes();
-  // iOS hands the app its own copy, which backups would keep. Using `file` after the await also
-  // keeps the garbage collector from releasing it during the read.
-  if (file.uri.includes('/Documents/Inbox/') && Platform.OS === 'ios') file.delete();
+  // Using `file` after the await keeps the garbage collector from releasing it during the read.
+  if (isInboxCopy(file)) file.delete();
   return bytes;
 }
 
@@ -34,7 +41,7 @@ function openDocument(url: string): ExternalDocument {
   }
 }
 
-export function createDocumentService(): DocumentService {
+export function createDocumentService(isForeground: ObservableFlag): DocumentService {
   return {
     async pickDocument() {
       // Providers mislabel GPX, so any type is accepted and the importer validates the content.
@@ -48,16 +55,27 @@ export function createDocumentService(): DocumentService {
     },
 
     watchOpenedDocuments(listener) {
+      const isAndroid = Platform.OS === 'android';
+
       function deliverDocument(url: string | null): void {
         if (url === null || !isDocumentUrl(url)) return;
-        // The URL is cached natively, and a later subscriber would import the file again.
-        Linking.clearInitialURL();
+        // On iOS the router still needs the cached URL, to open the Routes tab at a cold start.
+        if (isAndroid) Linking.clearInitialURL();
         listener(openDocument(url));
       }
 
       const subscription = Linking.addEventListener('url', ({ url }) => deliverDocument(url));
+      // Android sends no event when it creates an activity in a process that is already running,
+      // as the location service's is during a hike.
+      const unsubscribeFromForeground = isForeground.subscribe((value) => {
+        if (value && isAndroid) deliverDocument(Linking.getLinkingURL());
+      });
       deliverDocument(Linking.getLinkingURL());
-      return () => subscription.remove();
+
+      return () => {
+        subscription.remove();
+        unsubscribeFromForeground();
+      };
     },
   };
 }
