@@ -41,9 +41,9 @@ export function createStores(services: Services): Stores {
   const routeImport = createRouteImportStore(services, { messages, routes });
   const permissions = createPermissionsStore(services);
   const position = createPositionStore(services, { permissions });
-  const map = createMapStore(services, { routes });
   const planner = createPlannerStore(services, { messages, routes });
   const poi = createPoiStore(services, { messages });
+  const map = createMapStore(services, { routes, session });
 
   async function loadStores(): Promise<void> {
     await Promise.all(

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Poi } from '@core/api/schemas';
-import { getBboxCenter } from '@core/geo/bbox';
+import { computeOverviewBbox, getBboxCenter } from '@core/geo/bbox';
 import type { Bbox, LatLon, MapStyleName } from '@core/models/geo';
 import type { Place } from '@core/models/place';
 import type { Route } from '@core/models/route';
@@ -13,10 +13,14 @@ import type { MapViewport } from '@services/map';
 import type { Services } from '@services/services';
 
 import type { RoutesStore } from './routesStore';
+import type { SessionStore } from './session/sessionState';
+
+const OPENING_ZOOM = 13;
+const HIKING_ZOOM = 14.5;
 
 /** A sheet that replaces the route sheet or the navigation panel. */
 export type MapSheet =
-  | { kind: 'point'; distanceAlongM: number }
+  | { kind: 'point'; alongM: number }
   | { kind: 'place'; place: Place }
   | { kind: 'poi'; poi: Poi }
   | { kind: 'daylight' }
@@ -25,7 +29,7 @@ export type MapSheet =
 /** What the camera keeps in the uncovered part of the map. A pan or zoom makes it `free`. */
 export type CameraFocus =
   | { kind: 'free' }
-  | { kind: 'position' }
+  | { kind: 'position'; zoom: number }
   | { kind: 'point'; center: LatLon; zoom?: number }
   | { kind: 'bbox'; bbox: Bbox };
 
@@ -39,6 +43,8 @@ export interface MapState extends MapPreferences {
   setStyleName(styleName: MapStyleName): void;
   setViewport(viewport: MapViewport): void;
   setCameraFocus(cameraFocus: CameraFocus): void;
+  /** Keeps the current zoom, unless it is too far out to show trails. */
+  followPosition(): void;
   /** Loads the route and fits the camera to it. Returns `false` when it cannot be read. */
   selectRoute(routeId: string): Promise<boolean>;
   clearRoute(): void;
@@ -51,7 +57,7 @@ export type MapStore = StoreApi<MapState>;
 
 export function createMapStore(
   services: Pick<Services, 'storage' | 'system'>,
-  { routes }: { routes: RoutesStore },
+  { routes, session }: { routes: RoutesStore; session: SessionStore },
 ): MapStore {
   const repository = createMapPreferencesRepository(services.storage);
 
@@ -61,12 +67,12 @@ export function createMapStore(
     repository.save({ styleName, lastCamera }).catch(() => undefined);
   }
 
-  const store = createStore<MapState>((set) => ({
+  const store = createStore<MapState>((set, get) => ({
     styleName: 'topo',
     lastCamera: null,
     selectedRoute: null,
     sheet: null,
-    cameraFocus: { kind: 'position' },
+    cameraFocus: { kind: 'position', zoom: OPENING_ZOOM },
     viewport: null,
     async load() {
       const { value } = await repository.load();
@@ -83,10 +89,15 @@ export function createMapStore(
       set({ viewport, lastCamera: { center: getBboxCenter(viewport.bbox), zoom: viewport.zoom } });
     },
     setCameraFocus: (cameraFocus) => set({ cameraFocus }),
+    followPosition() {
+      const zoom = Math.max(get().viewport?.zoom ?? 0, OPENING_ZOOM);
+      set({ cameraFocus: { kind: 'position', zoom } });
+    },
     async selectRoute(routeId) {
       const route = await routes.getState().loadRoute(routeId);
       if (route === null) return false;
-      set({ selectedRoute: route, sheet: null, cameraFocus: { kind: 'bbox', bbox: route.bbox } });
+      const bbox = computeOverviewBbox(route.bbox);
+      set({ selectedRoute: route, sheet: null, cameraFocus: { kind: 'bbox', bbox } });
       return true;
     },
     clearRoute: () => set({ selectedRoute: null, sheet: null }),
@@ -106,6 +117,13 @@ export function createMapStore(
     const summary = summaries.find(hasSelectedId);
     if (summary === undefined) clearRoute();
     else if (summary !== previous.summaries.find(hasSelectedId)) void selectRoute(summary.id);
+  });
+
+  // A session has its own copy of the route, which the map shows instead of the selected one.
+  session.subscribe((current, previous) => {
+    if (current.session?.id === previous.session?.id) return;
+    store.getState().clearRoute();
+    if (current.session) store.setState({ cameraFocus: { kind: 'position', zoom: HIKING_ZOOM } });
   });
 
   return store;

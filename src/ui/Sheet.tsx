@@ -16,6 +16,8 @@ const SLIDE_DURATION_MS = 220;
 
 export interface SheetProps {
   title?: string;
+  /** An `IconButton` between the title and the close button. */
+  titleAction?: ReactNode;
   /** Shown below the title. Like the title, it takes swipes and does not scroll. */
   header?: ReactNode;
   /** Adds a close button. A swipe down and Android's back button call it too. */
@@ -33,6 +35,7 @@ export interface SheetProps {
 /** A bottom sheet. It is the last child of a column, and shrinks to the height left for it. */
 export function Sheet({
   title,
+  titleAction,
   header,
   onClose,
   onSwipe,
@@ -65,6 +68,7 @@ export function Sheet({
               <AppText variant="sheetTitle" role="heading" numberOfLines={2} style={styles.title}>
                 {title}
               </AppText>
+              {titleAction}
               {onClose && <IconButton icon="close" label="Close" isPlain onPress={onClose} />}
             </View>
           )}

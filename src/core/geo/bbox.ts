@@ -1,6 +1,8 @@
 import type { Bbox, GeometryPoint, LatLon } from '../models/geo';
 import { createRuler } from './distance';
 
+const OVERVIEW_MARGIN_M = 150;
+
 /** `geometry` must have at least one point. */
 export function computeBbox(geometry: readonly GeometryPoint[]): Bbox {
   const bbox: Bbox = [Infinity, Infinity, -Infinity, -Infinity];
@@ -23,6 +25,11 @@ export function clampBbox([west, south, east, north]: Bbox): Bbox {
 
 export function expandBbox(bbox: Bbox, marginM: number): Bbox {
   return clampBbox(createRuler(getBboxCenter(bbox).lat).bufferBBox(bbox, marginM));
+}
+
+/** Adds a margin, so that a camera fitted to a tiny box or a point still shows its surroundings. */
+export function computeOverviewBbox(bbox: Bbox): Bbox {
+  return expandBbox(bbox, OVERVIEW_MARGIN_M);
 }
 
 export function containsPosition([west, south, east, north]: Bbox, { lat, lon }: LatLon): boolean {

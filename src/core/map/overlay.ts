@@ -13,6 +13,8 @@ import type { FeatureCollection } from 'geojson';
 export const OVERLAY_ANCHORS = {
   /** Below the opaque ground of the tiles, so visible only where a tile is missing. */
   belowTiles: 'anchor-below-tiles',
+  /** The recorded track, below the route. */
+  track: 'anchor-track',
   /** Below the base map's labels and icons. */
   line: 'anchor-line',
   /** Above `line`, still below the base map's labels and icons. */

@@ -7,6 +7,7 @@ import { BASE_SPEED_RANGE_KMH, SUNSET_MARGIN_RANGE_MIN } from '@core/models/sett
 import { stepBaseSpeedKmh, stepSunsetMarginMin } from '@core/models/settingSteps';
 import { spacing } from '@core/tokens';
 import { useFormatters } from '@features/common/useFormatters';
+import { LockScreenHint } from '@features/permissions/LockScreenHint';
 import { useAppStore } from '@state/StoresContext';
 import { AppText } from '@ui/AppText';
 import { ButtonRow } from '@ui/ButtonRow';
@@ -19,6 +20,8 @@ import { ScreenHeader } from '@ui/ScreenHeader';
 import { Stepper } from '@ui/Stepper';
 import { Toggle } from '@ui/Toggle';
 import { Touchable } from '@ui/Touchable';
+
+import { StorageUsed } from './StorageUsed';
 
 export function SettingsScreen(): ReactElement {
   const settings = useAppStore('settings', (state) => state.settings);
@@ -73,6 +76,7 @@ export function SettingsScreen(): ReactElement {
           isOn={settings.lockScreen}
           onChange={(lockScreen) => void updateSettings({ lockScreen })}
         />
+        <LockScreenHint />
         <Divider />
         <Toggle
           label="Off-route alert"
@@ -85,6 +89,8 @@ export function SettingsScreen(): ReactElement {
           isOn={settings.showPoi}
           onChange={(showPoi) => void updateSettings({ showPoi })}
         />
+        <Divider />
+        <StorageUsed />
         <Divider />
         <Touchable style={commonStyles.row} onPress={() => router.push('/about')}>
           <AppText style={commonStyles.fill}>About and map credits</AppText>

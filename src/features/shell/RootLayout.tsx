@@ -8,6 +8,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 
 import { colors } from '@core/tokens';
+import { RouteImportSheet } from '@features/routes/RouteImportSheet';
+import { StatusRefresher } from '@features/navigation/StatusRefresher';
+import { UnsavedHikeSheet } from '@features/navigation/UnsavedHikeSheet';
+import { RouteImportSheet } from '@features/routes/RouteImportSheet';
 import { useStores } from '@state/StoresContext';
 import { fontAssets } from '@ui/fonts';
 import { paperTheme } from '@ui/theme';
@@ -46,6 +50,10 @@ export function RootLayout(): ReactElement | null {
       <ThemeProvider value={navigationTheme}>
         <PaperProvider theme={paperTheme}>
           <Stack screenOptions={{ headerShown: false }} />
+          <RouteImportSheet />
+          <RouteImportSheet />
+          <UnsavedHikeSheet />
+          <StatusRefresher />
           <MessageToast />
         </PaperProvider>
       </ThemeProvider>
