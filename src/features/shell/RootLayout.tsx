@@ -11,7 +11,6 @@ import { colors } from '@core/tokens';
 import { RouteImportSheet } from '@features/routes/RouteImportSheet';
 import { StatusRefresher } from '@features/navigation/StatusRefresher';
 import { UnsavedHikeSheet } from '@features/navigation/UnsavedHikeSheet';
-import { RouteImportSheet } from '@features/routes/RouteImportSheet';
 import { useStores } from '@state/StoresContext';
 import { fontAssets } from '@ui/fonts';
 import { paperTheme } from '@ui/theme';
@@ -50,7 +49,6 @@ export function RootLayout(): ReactElement | null {
       <ThemeProvider value={navigationTheme}>
         <PaperProvider theme={paperTheme}>
           <Stack screenOptions={{ headerShown: false }} />
-          <RouteImportSheet />
           <RouteImportSheet />
           <UnsavedHikeSheet />
           <StatusRefresher />
