@@ -1,4 +1,4 @@
-import type { Feature } from 'geojson';
+import type { Feature, Point } from 'geojson';
 
 import type { Formatters } from '../format/formatters';
 import { computeDistanceM } from '../geo/distance';
@@ -44,6 +44,12 @@ export function findPressedPlace(features: Feature[]): Place | null {
     return { id, kind, label: name, elevationM, lat, lon };
   }
   return null;
+}
+
+/** Returns the topmost via ferrata or trail name among the pressed lines, placed at the press. */
+export function findPressedLinePlace(features: Feature[], { lat, lon }: LatLon): Place | null {
+  const pressedPoint: Point = { type: 'Point', coordinates: [lon, lat] };
+  return findPressedPlace(features.map((feature) => ({ ...feature, geometry: pressedPoint })));
 }
 
 /** Returns `Hut · 2,250 m · 2.4 km away`. The distance is a straight line from `origin`. */

@@ -3,7 +3,7 @@ import { PLACE_LAYER_IDS } from '@core/map/style/placeLayers';
 import { findPressedPoi, POI_LAYER_ID } from '@core/poi/poiOverlay';
 import { findTappedAlongM } from '@core/route/passes';
 import { getRouteProfile } from '@core/route/profile';
-import { findPressedPlace } from '@core/search/places';
+import { findPressedLinePlace, findPressedPlace } from '@core/search/places';
 import { AREA_PLACE_LAYER_IDS } from '@features/offline/AreaFeatureOverlay';
 import type { MapPress } from '@services/map';
 import type { MapSheet } from '@state/mapStore';
@@ -34,7 +34,9 @@ export function useMapPress(): (press: MapPress) => void {
       return { kind: 'point', alongM };
     }
     if (place) return { kind: 'place', place };
-    return poi && { kind: 'poi', poi };
+    if (poi) return { kind: 'poi', poi };
+    const linePlace = findPressedLinePlace(features, position);
+    return linePlace && { kind: 'place', place: linePlace };
   }
 
   return (press) => {

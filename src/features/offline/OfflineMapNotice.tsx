@@ -1,49 +1,20 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { getBboxCenter } from '@core/geo/bbox';
 import { buildMapStyle } from '@core/map/style/buildMapStyle';
 import type { MapStyleName } from '@core/models/geo';
 import { findStoredMapGap, type StoredMapGap } from '@core/offline/storedMap';
-import { colors, radii, spacing } from '@core/tokens';
 import { useIsOnline } from '@features/common/useSystemFlags';
 import type { MapViewport } from '@services/map';
 import { useServices } from '@services/ServicesContext';
 import { useAppStore, useStores } from '@state/StoresContext';
-import { AppText } from '@ui/AppText';
+import { ActionChip } from '@ui/ActionChip';
 import { Chip } from '@ui/Chip';
-import { commonStyles } from '@ui/commonStyles';
-import { Icon, type IconName } from '@ui/Icon';
-import { Touchable } from '@ui/Touchable';
 
 interface OfflineMapNoticeProps {
   viewport: MapViewport | null;
   /** The style that the hiker chose, which may not be the one that is drawn. */
   styleName: MapStyleName;
-}
-
-interface ActionChipProps {
-  icon: IconName;
-  label: string;
-  actionLabel: string;
-  onPress: () => void;
-}
-
-function ActionChip({ icon, label, actionLabel, onPress }: ActionChipProps): ReactElement {
-  return (
-    <Touchable
-      aria-label={`${label}. ${actionLabel}`}
-      onPress={onPress}
-      style={[commonStyles.pill, commonStyles.row, commonStyles.accentOutline, styles.chip]}
-    >
-      <Icon name={icon} size={24} color={colors.accent} />
-      <AppText variant="label" isAccent style={commonStyles.shrink}>
-        {label}
-        {'\n'}
-        <AppText>{actionLabel}</AppText>
-      </AppText>
-    </Touchable>
-  );
 }
 
 function GapChip({ gap }: { gap: StoredMapGap }): ReactElement {
@@ -91,13 +62,3 @@ export function OfflineMapNotice({
   const gap = findStoredMapGap(view, style, areas);
   return gap && <GapChip gap={gap} />;
 }
-
-const styles = StyleSheet.create({
-  chip: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    borderRadius: radii.sheet,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-  },
-});
