@@ -85,6 +85,9 @@ async function runSteps(
   const input = await readRegionDirectory(options.regionDirectory);
 
   progress.startStep('Reading the elevation model');
+  if (input.credits.length === 0) {
+    progress.reportWarning('without credits.txt, the map credits OpenStreetMap only');
+  }
   const elevationModel = await readElevationModel(input.elevationPath);
   progress.finishStep(`${elevationModel.grid.width} x ${elevationModel.grid.height} pixels`);
 

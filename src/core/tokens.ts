@@ -26,12 +26,11 @@ export const mapColors = {
   stream: '#2270C0',
   lake: '#06284A',
   shore: '#3D9BFF',
-  /** Dots on a ninth of the area: as dark overall as a `#04140A` fill, with most pixels off. */
-  forestStipple: '#14592C',
+  /** Fine dots tint a forest dark green and, unlike a fill, leave most OLED pixels off. */
+  forestStipple: '#1B7038',
   glacier: '#8FD3E8',
   cliff: '#B8B0A2',
   building: '#5E5E5E',
-  lift: '#8C8C8C',
 } as const;
 
 export const fontSizes = {

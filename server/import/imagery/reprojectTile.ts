@@ -4,7 +4,7 @@ import type { GeoTIFFImage } from 'geotiff';
 import { TILE_SIZE } from '@core/map/style/tileSchema';
 
 import type { Georeference } from '../raster/geoRaster';
-import { CHANNEL_COUNT, openPixels } from './tileImage';
+import { CHANNEL_COUNT, openPixels, type TileImage } from './tileImage';
 
 /** Source pixels beyond the tile that the resampling filter reads. */
 const FILTER_MARGIN = 3;
@@ -40,14 +40,14 @@ async function readRgbaWindow(image: GeoTIFFImage, window: Window): Promise<Uint
 }
 
 /**
- * Resolves to the RGBA pixels of `tile`, transparent outside the raster. The projection is treated
+ * Resolves to the image of `tile`, transparent outside the raster. The projection is treated
  * as affine within the tile, which is accurate to a pixel at the last zoom only.
  */
 export async function reprojectTile(
   image: GeoTIFFImage,
   { width, height, projectToPixel }: Georeference,
   tile: Tile,
-): Promise<Uint8Array> {
+): Promise<TileImage> {
   const [west, south, east, north] = tileToBBOX(tile);
   const [originX, originY] = projectToPixel(west, north);
   const [eastX, eastY] = projectToPixel(east, north);
@@ -59,35 +59,38 @@ export async function reprojectTile(
   const right = Math.min(Math.ceil(Math.max(...cornerXs)) + FILTER_MARGIN, width);
   const bottom = Math.min(Math.ceil(Math.max(...cornerYs)) + FILTER_MARGIN, height);
 
-  const tilePixels = new Uint32Array(TILE_SIZE * TILE_SIZE);
+  // MapLibre stretches an image over its tile, so a coarse raster needs only a small one.
+  const sourceSize = Math.hypot(southX - originX, southY - originY);
+  const size = sourceSize <= TILE_SIZE / 2 ? TILE_SIZE / 2 : TILE_SIZE;
+  const tilePixels = new Uint32Array(size * size);
+  const tileImage = { pixels: new Uint8Array(tilePixels.buffer), size };
   if (right <= left || bottom <= top) {
-    return new Uint8Array(tilePixels.buffer);
+    return tileImage;
   }
 
   // sharp filters the window to the tile's resolution; the loop then only shifts and rotates it.
-  const scale = TILE_SIZE / Math.hypot(southX - originX, southY - originY);
+  const scale = size / sourceSize;
   const scaledWidth = Math.ceil((right - left) * scale);
   const scaledHeight = Math.ceil((bottom - top) * scale);
   const window = await readRgbaWindow(image, [left, top, right, bottom]);
   const scaledBytes = await openPixels(window, right - left, bottom - top)
-    .resize(scaledWidth, scaledHeight, { fit: 'fill' })
+    .resize(scaledWidth, scaledHeight, { fit: 'fill', kernel: 'cubic' })
     .raw()
     .toBuffer();
   const scaledPixels = new Uint32Array(new Uint8Array(scaledBytes).buffer);
 
-  for (let row = 0; row < TILE_SIZE; row += 1) {
-    const down = (row + 0.5) / TILE_SIZE;
-    for (let column = 0; column < TILE_SIZE; column += 1) {
-      const across = (column + 0.5) / TILE_SIZE;
-      const x = originX + across * (eastX - originX) + down * (southX - originX);
-      const y = originY + across * (eastY - originY) + down * (southY - originY);
-      if (x >= left && x < right && y >= top && y < bottom) {
-        const scaledColumn = Math.floor(((x - left) / (right - left)) * scaledWidth);
-        const scaledRow = Math.floor(((y - top) / (bottom - top)) * scaledHeight);
-        tilePixels[row * TILE_SIZE + column] =
-          scaledPixels[scaledRow * scaledWidth + scaledColumn] ?? 0;
+  const [scaleX, scaleY] = [scaledWidth / (right - left), scaledHeight / (bottom - top)];
+  for (let row = 0; row < size; row += 1) {
+    const down = (row + 0.5) / size;
+    for (let column = 0; column < size; column += 1) {
+      const across = (column + 0.5) / size;
+      const x = (originX - left + across * (eastX - originX) + down * (southX - originX)) * scaleX;
+      const y = (originY - top + across * (eastY - originY) + down * (southY - originY)) * scaleY;
+      if (x >= 0 && x < scaledWidth && y >= 0 && y < scaledHeight) {
+        tilePixels[row * size + column] =
+          scaledPixels[Math.floor(y) * scaledWidth + Math.floor(x)] ?? 0;
       }
     }
   }
-  return new Uint8Array(tilePixels.buffer);
+  return tileImage;
 }

@@ -11,7 +11,7 @@ import { withGeoRaster } from '../raster/geoRaster';
 import { listRegions, setImageryBbox } from '../regionTable';
 import { getTilePath, getTileSetDirectory, intersectsTile, listTiles } from '../tiles/tileGrid';
 import { getImageryTileDirectory, listImageryRegions } from './imageryRegions';
-import { createTransparentImage, encodeTileImage } from './tileImage';
+import { overlayTileFiles } from './tileImage';
 import { writeTilePyramid } from './writeTilePyramid';
 
 const IMAGERY_FILE_NAME = 'imagery.tif';
@@ -50,8 +50,7 @@ async function mergeRegionTiles({ client, releaseDirectory }: ImportContext): Pr
     if (sourcePaths[0] && sourcePaths.length === 1) {
       await linkFile(sourcePaths[0], targetPath);
     } else {
-      const merged = createTransparentImage().composite(sourcePaths.map((input) => ({ input })));
-      await writeNewFile(targetPath, await encodeTileImage(merged));
+      await writeNewFile(targetPath, await overlayTileFiles(sourcePaths));
     }
   }
 }

@@ -4,17 +4,26 @@ import { TILE_SIZE } from '@core/map/style/tileSchema';
 
 export const CHANNEL_COUNT = 4;
 
-/** Interleaved RGBA pixels. */
-export function openPixels(pixels: Uint8Array, width = TILE_SIZE, height = TILE_SIZE): Sharp {
-  return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } });
+/** A square of interleaved RGBA pixels. */
+export interface TileImage {
+  pixels: Uint8Array;
+  size: number;
 }
 
-export function createTransparentImage(size = TILE_SIZE): Sharp {
-  const background = { r: 0, g: 0, b: 0, alpha: 0 };
-  return sharp({ create: { width: size, height: size, channels: CHANNEL_COUNT, background } });
+export function openPixels(pixels: Uint8Array, width: number, height = width): Sharp {
+  return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } });
 }
 
 /** WebP, because it is as small as JPEG and keeps the transparency at the edge of the imagery. */
 export function encodeTileImage(image: Sharp): Promise<Buffer> {
   return image.webp({ quality: 78, effort: 2 }).toBuffer();
+}
+
+/** Encodes one tile from several files of the same tile, listed bottom to top. */
+export async function overlayTileFiles(paths: string[]): Promise<Buffer> {
+  const layers = await Promise.all(
+    paths.map(async (path) => ({ input: await sharp(path).resize(TILE_SIZE).png().toBuffer() })),
+  );
+  const transparentPixels = new Uint8Array(TILE_SIZE * TILE_SIZE * CHANNEL_COUNT);
+  return encodeTileImage(openPixels(transparentPixels, TILE_SIZE).composite(layers));
 }

@@ -1,6 +1,11 @@
 -- Sorts osm_features into the layers and kinds of the map. Lengths and areas are in Web Mercator
 -- meters, which are proportional to their size on the screen.
 
+-- The lowest zoom at which length_m spans point_count points. A point is 78,271 m at zoom 0.
+CREATE FUNCTION pg_temp.get_zoom_for_size(length_m double precision, point_count integer)
+RETURNS integer LANGUAGE sql IMMUTABLE
+RETURN ceil(ln(point_count * 78271 / (length_m + 1)) / ln(2));
+
 CREATE TEMP TABLE classified_features (LIKE map_features INCLUDING DEFAULTS) ON COMMIT DROP;
 ALTER TABLE classified_features DROP COLUMN region_id;
 
@@ -26,7 +31,7 @@ FROM osm_features;
 -- An area appears at the zoom where it covers about 3 x 3 points.
 INSERT INTO classified_features (id, layer, kind, min_zoom, geom)
 SELECT id, CASE kind WHEN 'lake' THEN 'water' ELSE 'landcover' END, kind,
-  least(greatest(ceil(log(2, (3 * 78271 / sqrt(ST_Area(geom) + 1))::numeric)), 6), 14), geom
+  least(greatest(pg_temp.get_zoom_for_size(sqrt(ST_Area(geom)), 3), 6), 14), geom
 FROM source_features,
 LATERAL (
   SELECT CASE
@@ -78,6 +83,8 @@ SELECT id, 'trail',
     WHEN tags ->> 'sac_scale' ~ 'alpine_hiking|^T[4-6]' THEN 'alpine'
     WHEN tags ->> 'sac_scale' ~ 'demanding_mountain_hiking|^T3' THEN 'demanding'
     WHEN tags ->> 'highway' = 'track' THEN 'track'
+    WHEN tags ->> 'highway' IN ('footway', 'steps') AND route_member.way_id IS NULL
+      AND NOT tags ? 'sac_scale' THEN 'footway'
     ELSE 'hiking'
   END,
   CASE

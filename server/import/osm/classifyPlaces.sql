@@ -2,7 +2,12 @@
 
 CREATE TEMP TABLE place_candidates ON COMMIT DROP AS
 SELECT DISTINCT ON (id) id, 'place' AS layer, class.kind, name, elevation_m, class.icon,
-  class.min_zoom, dimension, geom AS shape, ST_PointOnSurface(geom) AS geom,
+  -- A lake is named once it is about 16 points wide.
+  CASE
+    WHEN class.kind = 'lake' THEN greatest(class.min_zoom, pg_temp.get_zoom_for_size(sqrt(ST_Area(geom)), 16))
+    ELSE class.min_zoom
+  END AS min_zoom,
+  dimension, geom AS shape, ST_PointOnSurface(geom) AS geom,
   class.base_rank
     -- Within a class, notable places come first, and then the higher or larger ones.
     - CASE WHEN tags ?| ARRAY['wikidata', 'wikipedia'] THEN 20 ELSE 0 END
@@ -67,10 +72,7 @@ WHERE outline.dimension = 2 AND node.dimension = 0 AND node.kind = outline.kind
 -- given number of points away from every better-ranked place of its group.
 INSERT INTO classified_features (id, layer, kind, name, elevation_m, icon, rank, min_zoom, geom)
 SELECT id, layer, kind, name, elevation_m, icon, rank,
-  least(
-    greatest(min_zoom, ceil(log(2, (spacing.points * 78271 / (rival.distance + 1))::numeric))),
-    16
-  ),
+  least(greatest(min_zoom, pg_temp.get_zoom_for_size(rival.distance, spacing.points)), 16),
   geom
 FROM place_candidates place
 JOIN (

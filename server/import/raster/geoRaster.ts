@@ -15,6 +15,13 @@ export interface Georeference {
   projectToLonLat(column: number, row: number): Point;
 }
 
+/** `forward` converts longitude and latitude to the raster's coordinates. */
+type Converter = Record<'forward' | 'inverse', (point: Point) => Point>;
+
+/** proj4 is slow even between equal systems, and contours have millions of points. */
+const IDENTITY_CONVERTER: Converter = { forward: (point) => point, inverse: (point) => point };
+
+const WGS84_NAME = 'EPSG:4326';
 const ETRS89_GEOGRAPHIC_CODE = 4258;
 const ETRS89_UTM_CODES = { base: 25_800, first: 25_828, last: 25_838 };
 const WGS84_UTM_NORTH_BASE_CODE = 32_600;
@@ -29,7 +36,7 @@ function getWgs84Code(epsgCode: number): number {
   return epsgCode === ETRS89_GEOGRAPHIC_CODE ? 4326 : epsgCode;
 }
 
-function createConverter(image: GeoTIFFImage): proj4.Converter {
+function createConverter(image: GeoTIFFImage): Converter {
   const geoKeys = image.getGeoKeys();
   const epsgCode: unknown = geoKeys?.ProjectedCSTypeGeoKey ?? geoKeys?.GeographicTypeGeoKey;
   if (typeof epsgCode !== 'number') {
@@ -42,7 +49,7 @@ function createConverter(image: GeoTIFFImage): proj4.Converter {
         '(convert with gdalwarp -t_srs EPSG:4326)',
     );
   }
-  return proj4('EPSG:4326', definitionName);
+  return definitionName === WGS84_NAME ? IDENTITY_CONVERTER : proj4(WGS84_NAME, definitionName);
 }
 
 function readGeoreference(image: GeoTIFFImage): Georeference {
@@ -64,7 +71,7 @@ function readGeoreference(image: GeoTIFFImage): Georeference {
       originY + (row - originPixel) * scaleY,
     ]);
   const projectToPixel = (lon: number, lat: number): Point => {
-    const [x, y] = converter.forward<Point>([lon, lat]);
+    const [x, y] = converter.forward([lon, lat]);
     return [(x - originX) / scaleX + originPixel, (y - originY) / scaleY + originPixel];
   };
 

@@ -8,7 +8,6 @@ import {
   mdiHome,
   mdiHomeGroup,
   mdiHomeRoof,
-  mdiImageFilterHdr,
   mdiLadder,
   mdiTent,
   mdiTriangle,
@@ -38,6 +37,10 @@ const MDI_VIEW_BOX_SIZE = 24;
 const RING_WIDTH = 2.5;
 const SPRITE_GAP = 2;
 
+/** The map sign for a pass, two arcs back to back, which the icon set lacks. */
+const SADDLE_PATH =
+  'M3.5 5.5Q11 12 3.5 18.5l2 2.3Q15.5 12 5.5 3.2zM20.5 5.5Q13 12 20.5 18.5l-2 2.3Q8.5 12 18.5 3.2z';
+
 /** `size` and `offsetY` are in points, and make glyphs of different shapes look equally large. */
 const PIN_GLYPHS: Record<
   PinKind,
@@ -45,7 +48,7 @@ const PIN_GLYPHS: Record<
 > = {
   hut: { path: mdiHome, size: 24, offsetY: -0.5 },
   peak: { path: mdiTriangle, size: 20, offsetY: -2 },
-  pass: { path: mdiImageFilterHdr, size: 24, offsetY: -1.5 },
+  pass: { path: SADDLE_PATH },
   via_ferrata: { path: mdiLadder, color: mapColors.viaFerrata },
   settlement: { path: mdiHomeGroup },
   lake: { path: mdiWaves },
@@ -76,7 +79,7 @@ function drawPin(kind: PinKind): SpriteImage {
 const FOREST_PATTERN: SpriteImage = {
   name: FOREST_PATTERN_NAME,
   size: 8,
-  svgElements: `<path d="M1 1h2v2h-2zM5 5h2v2h-2z" fill="${mapColors.forestStipple}"/>`,
+  svgElements: `<path d="M1 1h1v1h-1zM5 1h1v1h-1zM3 5h1v1h-1zM7 5h1v1h-1z" fill="${mapColors.forestStipple}"/>`,
 };
 
 /** Writes the sprite sheet and its index at both pixel ratios that MapLibre requests. */

@@ -1,8 +1,10 @@
 -- Encodes one topo tile from the features of every region.
 -- $1, $2, $3: zoom, x, y. $4: highest min_zoom to include. $5, $6: contour and index intervals.
 
-WITH tile AS (
-  SELECT envelope, point_size, ST_Expand(envelope, 8 * point_size) AS buffered_envelope
+WITH tile AS MATERIALIZED (
+  SELECT envelope, point_size, ST_Expand(envelope, 8 * point_size) AS buffered_envelope,
+    -- MapLibre enlarges the last zoom, so its lines keep more detail.
+    CASE WHEN $4::integer > $1 THEN 0.15 ELSE 0.4 END * point_size AS tolerance
   FROM ST_TileEnvelope($1, $2, $3) envelope,
   LATERAL (SELECT (ST_XMax(envelope) - ST_XMin(envelope)) / 512 AS point_size) scale
 ),
@@ -28,19 +30,19 @@ feature AS MATERIALIZED (
 ),
 -- Where regions overlap, the newest one supplies the contours.
 contour_area AS MATERIALIZED (
-  SELECT id, coalesce(
-    ST_Difference(geom, (SELECT ST_Union(geom) FROM region_part newer WHERE newer.id > part.id)),
-    geom
-  ) AS geom
-  FROM region_part part
+  SELECT id, area AS geom, ST_Covers(area, buffered_envelope) AS is_complete
+  FROM region_part part, tile,
+  LATERAL (SELECT ST_Union(geom) AS geom FROM region_part other WHERE other.id > part.id) newer,
+  LATERAL coalesce(ST_Difference(part.geom, newer.geom), part.geom) area
 ),
 contour AS (
   SELECT elevation_m, (ST_Dump(ST_LineMerge(ST_Collect(part.geom)))).geom
   FROM contours
   JOIN contour_area ON contour_area.id = contours.region_id,
-  LATERAL ST_Dump(ST_CollectionExtract(ST_Intersection(
-    ST_ClipByBox2D(contours.geom, (SELECT buffered_envelope FROM tile)), contour_area.geom
-  ), 2)) part
+  LATERAL ST_ClipByBox2D(contours.geom, (SELECT buffered_envelope FROM tile)) clipped,
+  LATERAL ST_Dump(ST_CollectionExtract(
+    CASE WHEN is_complete THEN clipped ELSE ST_Intersection(clipped, contour_area.geom) END, 2
+  )) part
   WHERE $5::integer IS NOT NULL AND elevation_m % $5 = 0
     AND contours.geom && (SELECT buffered_envelope FROM tile)
   GROUP BY elevation_m
@@ -48,7 +50,7 @@ contour AS (
 shape (layer, kind, name, elevation_m, geom) AS (
   SELECT 'contour', CASE WHEN elevation_m % $6 = 0 THEN 'index' ELSE 'regular' END, NULL,
     elevation_m,
-    ST_Collect(ST_Simplify(ST_ChaikinSmoothing(geom, 2, true), CASE WHEN $1 < 14 THEN 0.35 ELSE 0.2 END * point_size))
+    ST_Collect(ST_Simplify(ST_ChaikinSmoothing(geom, 2, true), tolerance))
   FROM contour, tile
   WHERE NOT ST_IsClosed(geom) OR ST_Length(geom) > 16 * point_size
   GROUP BY elevation_m
@@ -56,22 +58,22 @@ shape (layer, kind, name, elevation_m, geom) AS (
   UNION ALL
   -- Merging keeps a dash pattern continuous across ways.
   SELECT layer, kind, NULL, NULL,
-    ST_Simplify(ST_LineMerge(ST_Collect(geom)), CASE WHEN $1 < 14 THEN 0.6 ELSE 0.15 END * point_size)
+    ST_Simplify(ST_LineMerge(ST_Collect(geom)), tolerance)
   FROM feature, tile
   WHERE layer IN ('road', 'trail', 'waterway')
-  GROUP BY layer, kind, point_size
+  GROUP BY layer, kind, tolerance
 
   UNION ALL
   -- A label cannot follow switchbacks, so the line of a trail's name is much smoother than the trail.
   SELECT layer, kind, name, NULL, CASE
     WHEN layer = 'trail_name' AND kind = 'trail'
-    THEN ST_ChaikinSmoothing(ST_Simplify(geom, 6 * point_size), 2, true)
-    ELSE ST_Simplify(geom, CASE WHEN $1 < 14 THEN 0.6 ELSE 0.15 END * point_size)
+    THEN ST_ChaikinSmoothing(ST_Simplify(geom, 12 * point_size), 3, true)
+    ELSE ST_Simplify(geom, tolerance)
   END
   FROM feature, tile
   WHERE layer IN ('landcover', 'water', 'building', 'landmark_line', 'trail_name')
 ),
-encoded_shape AS (
+encoded_shape AS MATERIALIZED (
   SELECT layer, kind, name, elevation_m AS "elevationM", ST_AsMVTGeom(
     CASE
       WHEN coverage.is_complete OR layer = 'contour' THEN shape.geom

@@ -15,13 +15,7 @@ import { buildContourLabelLayer, TERRAIN_LAYERS } from './terrainLayers';
 import { STYLE_TILE_SETS, TILE_SIZE, TILE_ZOOM_RANGES } from './tileSchema';
 import { ROAD_LAYERS, TRAIL_LAYERS, TRAIL_NAME_LAYER, VIA_FERRATA_LAYERS } from './wayLayers';
 
-/** Dimmed, so that white trails and names stay legible over snow and rock. */
-const IMAGERY_LAYER: LayerSpecification = {
-  id: 'imagery',
-  type: 'raster',
-  source: 'satellite',
-  paint: { 'raster-brightness-max': 0.8 },
-};
+const IMAGERY_LAYER: LayerSpecification = { id: 'imagery', type: 'raster', source: 'satellite' };
 
 function buildSource(tileSet: MapStyleName, baseUrl: string): SourceSpecification {
   const source = {
@@ -58,6 +52,7 @@ function buildLayers(name: MapStyleName, units: Units): LayerSpecification[] {
     ...ROAD_LAYERS,
     ...TRAIL_LAYERS,
     ...VIA_FERRATA_LAYERS.map((layer) => ({ ...layer, ...selectTileLayer('trail_name') })),
+    buildAnchorLayer(OVERLAY_ANCHORS.track),
     buildAnchorLayer(OVERLAY_ANCHORS.line),
     buildAnchorLayer(OVERLAY_ANCHORS.lineDetail),
     ...(name === 'topo' ? [buildContourLabelLayer(units)] : []),

@@ -37,16 +37,28 @@ export function interpolateByZoom(
   return ['interpolate', ['linear'], ['zoom'], ...stops.flat(1)];
 }
 
-/** Formats a feature's `elevationM` like the rest of the app: `2,943 m` or `9,656 ft`. */
+/**
+ * Formats a feature's `elevationM` like the rest of the app: `2,943 m` or `9,656 ft`. It avoids
+ * `number-format`, which MapLibre Native implements differently on each platform.
+ */
 export function formatElevationProperty(units: Units): ExpressionSpecification {
   const isMetric = units === 'metric';
+  const value: ExpressionSpecification = ['var', 'value'];
+  const remainder: ExpressionSpecification = ['%', value, 1000];
+  const separator: ExpressionSpecification = ['step', remainder, ',00', 10, ',0', 100, ','];
   return [
-    'concat',
+    'let',
+    'value',
+    ['round', ['*', ['get', 'elevationM'], isMetric ? 1 : FEET_PER_METER]],
     [
-      'number-format',
-      ['round', ['*', ['get', 'elevationM'], isMetric ? 1 : FEET_PER_METER]],
-      { locale: 'en-US', 'max-fraction-digits': 0 },
+      'concat',
+      [
+        'case',
+        ['<', value, 1000],
+        ['to-string', value],
+        ['concat', ['floor', ['/', value, 1000]], separator, remainder],
+      ],
+      isMetric ? '\u00A0m' : '\u00A0ft',
     ],
-    isMetric ? '\u00A0m' : '\u00A0ft',
   ];
 }

@@ -4,13 +4,7 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 
 import type { Units } from '../../models/settings';
-import {
-  formatElevationProperty,
-  interpolateByZoom,
-  LABEL_LAYOUT,
-  LABEL_PAINT,
-  matchKinds,
-} from './layerParts';
+import { formatElevationProperty, LABEL_LAYOUT, LABEL_PAINT, matchKinds } from './layerParts';
 import { PIN_ICON_PREFIX } from './resources';
 
 type PlaceLayer = Omit<SymbolLayerSpecification, 'source'>;
@@ -20,14 +14,22 @@ const NAME: ExpressionSpecification = ['coalesce', ['get', 'name'], ''];
 /** An area's GeoJSON has no `rank`. */
 const RANK: ExpressionSpecification = ['coalesce', ['get', 'rank'], 0];
 
-/** The padding around labels and pins is what keeps them few. */
-const LABEL_PADDING = interpolateByZoom([10, 22], [13, 14], [15, 4]);
+/** The import spaces places out by giving each a `minZoom`. An area's GeoJSON has none. */
+const IS_VISIBLE_AT_ZOOM: ExpressionSpecification = [
+  '>=',
+  ['zoom'],
+  ['coalesce', ['get', 'minZoom'], 0],
+];
 
-function buildPinLayer(id: string, kinds: string[], text: ExpressionSpecification): PlaceLayer {
+function buildPinLayer(
+  id: string,
+  filter: ExpressionSpecification,
+  text: ExpressionSpecification,
+): PlaceLayer {
   return {
     id,
     type: 'symbol',
-    filter: matchKinds(...kinds),
+    filter: ['all', filter, IS_VISIBLE_AT_ZOOM],
     layout: {
       ...LABEL_LAYOUT,
       'symbol-sort-key': RANK,
@@ -35,23 +37,22 @@ function buildPinLayer(id: string, kinds: string[], text: ExpressionSpecificatio
       'icon-padding': 4,
       'text-field': text,
       'text-variable-anchor': ['top', 'bottom'],
-      'text-radial-offset': 1.15,
-      'text-padding': LABEL_PADDING,
+      'text-radial-offset': 1.05,
     },
     paint: LABEL_PAINT,
   };
 }
 
-function buildTextLayer(id: string, kinds: string[]): PlaceLayer {
+function buildTextLayer(id: string, filter: ExpressionSpecification): PlaceLayer {
   return {
     id,
     type: 'symbol',
-    filter: matchKinds(...kinds),
+    filter: ['all', filter, IS_VISIBLE_AT_ZOOM],
     layout: {
       ...LABEL_LAYOUT,
       'symbol-sort-key': RANK,
       'text-field': NAME,
-      'text-padding': LABEL_PADDING,
+      'text-padding': 10,
     },
     paint: LABEL_PAINT,
   };
@@ -68,16 +69,17 @@ function formatNameAndElevation(units: Units): ExpressionSpecification {
   ];
 }
 
-export const HUT_LAYER = buildPinLayer('place-hut', ['hut'], NAME);
+export const HUT_LAYER = buildPinLayer('place-hut', matchKinds('hut'), NAME);
 
 /** In ascending priority: where two labels collide, MapLibre keeps the one of the later layer. */
 export function buildPlaceLayers(units: Units): PlaceLayer[] {
   return [
-    buildPinLayer('place-other', ['other'], NAME),
-    buildTextLayer('place-lake', ['lake']),
-    buildPinLayer('place-via-ferrata', ['via_ferrata'], NAME),
-    buildPinLayer('place-summit', ['peak', 'pass'], formatNameAndElevation(units)),
-    buildTextLayer('place-settlement', ['settlement']),
+    buildTextLayer('place-locality', ['all', matchKinds('other'), ['!', ['has', 'icon']]]),
+    buildPinLayer('place-amenity', ['has', 'icon'], NAME),
+    buildTextLayer('place-lake', matchKinds('lake')),
+    buildPinLayer('place-via-ferrata', matchKinds('via_ferrata'), NAME),
+    buildPinLayer('place-summit', matchKinds('peak', 'pass'), formatNameAndElevation(units)),
+    buildTextLayer('place-settlement', matchKinds('settlement')),
     HUT_LAYER,
   ];
 }

@@ -29,7 +29,8 @@ export const TERRAIN_LAYERS: LayerSpecification[] = [
     paint: {
       'line-color': ['case', matchKinds('index'), mapColors.indexContour, mapColors.contour],
       'line-width': interpolateByZoom(
-        [10, ['case', matchKinds('index'), 1, 0.7]],
+        [10, ['case', matchKinds('index'), 0.9, 0.6]],
+        [14, ['case', matchKinds('index'), 1.2, 0.7]],
         [16, ['case', matchKinds('index'), 1.8, 1]],
       ),
     },
@@ -96,6 +97,27 @@ export const TERRAIN_LAYERS: LayerSpecification[] = [
       'line-dasharray': [0.25, 1.2],
     },
   },
+  {
+    id: 'lift',
+    type: 'line',
+    ...selectTileLayer('landmark_line'),
+    filter: matchKinds('lift'),
+    paint: { 'line-color': mapColors.road, 'line-width': 1, 'line-dasharray': [12, 3, 2, 3] },
+  },
+  {
+    id: 'railway',
+    type: 'line',
+    ...selectTileLayer('landmark_line'),
+    filter: matchKinds('railway'),
+    paint: { 'line-color': mapColors.road, 'line-width': 1, 'line-gap-width': 1.5 },
+  },
+  {
+    id: 'road-tunnel',
+    type: 'line',
+    ...selectTileLayer('road'),
+    filter: matchKinds('tunnel'),
+    paint: { 'line-color': mapColors.road, 'line-width': 1, 'line-dasharray': [3, 4] },
+  },
 ];
 
 export function buildContourLabelLayer(units: Units): LayerSpecification {
@@ -108,11 +130,11 @@ export function buildContourLabelLayer(units: Units): LayerSpecification {
     layout: {
       ...LABEL_LAYOUT,
       'symbol-placement': 'line',
-      'symbol-spacing': 400,
+      'symbol-spacing': 250,
       'text-field': formatElevationProperty(units),
-      'text-max-angle': 25,
-      'text-padding': 40,
+      'text-max-angle': 30,
+      'text-padding': 90,
     },
-    paint: { ...LABEL_PAINT, 'text-color': mapColors.indexContour },
+    paint: LABEL_PAINT,
   };
 }

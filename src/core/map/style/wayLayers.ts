@@ -23,40 +23,32 @@ const TRAIL_DASHES = {
   demanding: [1.5, 1.5],
 };
 
-function selectRoadWidth(major: number, minor: number, service: number): ExpressionSpecification {
-  return ['match', ['get', 'kind'], 'major', major, 'minor', minor, service];
-}
-
-export const ROAD_LAYERS: LayerSpecification[] = [
-  {
-    id: 'lift',
-    type: 'line',
-    ...selectTileLayer('landmark_line'),
-    filter: matchKinds('lift'),
-    paint: { 'line-color': mapColors.lift, 'line-width': 1, 'line-dasharray': [12, 3, 2, 3] },
-  },
-  {
-    id: 'road-tunnel',
-    type: 'line',
-    ...selectTileLayer('road'),
-    filter: matchKinds('tunnel'),
-    paint: { 'line-color': mapColors.road, 'line-width': 1, 'line-dasharray': [3, 4] },
-  },
-  {
-    id: 'road',
+function buildRoadLayer(id: string, color: string, extraWidth: number): LayerSpecification {
+  const selectWidth = (major: number, minor: number, service: number): ExpressionSpecification => [
+    '+',
+    extraWidth,
+    ['match', ['get', 'kind'], 'major', major, 'minor', minor, service],
+  ];
+  return {
+    id,
     type: 'line',
     ...selectTileLayer('road'),
     filter: matchKinds('major', 'minor', 'service'),
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: {
-      'line-color': mapColors.road,
+      'line-color': color,
       'line-width': interpolateByZoom(
-        [8, selectRoadWidth(0.8, 0.6, 0.6)],
-        [12, selectRoadWidth(2.4, 1.2, 0.8)],
-        [16, selectRoadWidth(6, 3.5, 2)],
+        [8, selectWidth(0.8, 0.6, 0.6)],
+        [12, selectWidth(2.4, 1.2, 0.8)],
+        [16, selectWidth(6, 3.5, 2)],
       ),
     },
-  },
+  };
+}
+
+export const ROAD_LAYERS = [
+  buildRoadLayer('road-casing', mapColors.ground, 2),
+  buildRoadLayer('road', mapColors.road, 0),
 ];
 
 /** The black casing keeps the gaps of a dashed trail clear of contours and imagery. */
@@ -68,7 +60,23 @@ export const TRAIL_LAYERS: LayerSpecification[] = [
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: {
       'line-color': mapColors.ground,
-      'line-width': interpolateByZoom([10, 2], [12, 3.6], [14, 5], [16, 6.5]),
+      'line-width': interpolateByZoom(
+        [10, 2],
+        [12, 3.6],
+        [14, ['case', matchKinds('footway'), 2.4, 5]],
+        [16, ['case', matchKinds('footway'), 3.5, 6.5]],
+      ),
+    },
+  },
+  {
+    id: 'trail-footway',
+    type: 'line',
+    ...selectTileLayer('trail'),
+    filter: matchKinds('footway'),
+    paint: {
+      'line-color': mapColors.trail,
+      'line-width': interpolateByZoom([14, 0.8], [16, 1.5]),
+      'line-dasharray': [3, 2],
     },
   },
   ...Object.entries(TRAIL_DASHES).map(([kind, dashes]): LayerSpecification => ({
@@ -132,9 +140,9 @@ export const TRAIL_NAME_LAYER: Omit<SymbolLayerSpecification, 'source'> = {
   layout: {
     ...LABEL_LAYOUT,
     'symbol-placement': 'line',
-    'symbol-spacing': 400,
+    'symbol-spacing': 300,
     'text-field': ['get', 'name'],
-    'text-max-angle': 35,
+    'text-max-angle': 40,
     'text-offset': [0, -0.9],
     'text-padding': 8,
   },
