@@ -10,11 +10,11 @@ import { STAND_IN_MODES, type StandInBackend } from './standInBackend';
 const modeRequestSchema = z.object({ mode: z.enum(STAND_IN_MODES) });
 
 /** Serves `backend` over HTTP. `PUT /stand-in/mode` with the body `{ mode }` changes its mode. */
-export function buildStandInServer(backend: StandInBackend): FastifyInstance {
+export function buildStandInServer(backend: StandInBackend, paths = API_PATHS): FastifyInstance {
   const server = fastify({ forceCloseConnections: true });
   void server.register(cors, { methods: ['GET', 'POST', 'PUT'] });
 
-  for (const path of API_PATHS) {
+  for (const path of paths) {
     server.route<{ Querystring: Record<string, string> }>({
       method: path === '/route' ? 'POST' : 'GET',
       url: path,

@@ -8,6 +8,7 @@ import { PHONES } from '@dev/preview/phones';
 import { CONTEXT_OPTIONS, getLaunchOptions } from './harness/chromium';
 import { writeContactSheets, type Screenshot } from './harness/contactSheet';
 import { PreviewDriver, type PreviewAddresses } from './harness/PreviewDriver';
+import { startPreviewStack } from './harness/previewStack';
 import { loadPreviewStates, type PreviewState } from './harness/previewState';
 import { applyVariant, VARIANTS } from './harness/variants';
 
@@ -91,7 +92,16 @@ async function main(): Promise<void> {
   if (states.length === 0 || variants.length === 0) {
     throw new Error(`Nothing matches --state "${options.state}" and --size "${options.size}"`);
   }
-  await captureStates({ previewUrl: options.preview!, serverUrl: options.server });
+  if (options.preview !== undefined) {
+    await captureStates({ previewUrl: options.preview, serverUrl: options.server });
+    return;
+  }
+  const stack = await startPreviewStack();
+  try {
+    await captureStates({ ...stack, serverUrl: options.server ?? stack.serverUrl });
+  } finally {
+    await stack.close();
+  }
 }
 
 void main();

@@ -10,8 +10,13 @@ const ACTION_TIMEOUT_MS = 20_000;
 const LOAD_TIMEOUT_MS = 240_000;
 const LONG_PRESS_MS = 800;
 
-/** Messages of Chromium about the network and software WebGL, and of the reduced-motion setting. */
-const IGNORED_MESSAGE_PATTERN = /^Failed to load resource|WebGL|Reduced motion setting is enabled/;
+/** Messages about the browser itself, which a phone does not print. */
+const IGNORED_MESSAGE_PATTERNS = [
+  /^Failed to load resource/,
+  /WebGL/,
+  /Reduced motion setting is enabled/,
+  /`useNativeDriver` is not supported/,
+];
 
 export interface PreviewAddresses {
   previewUrl: string;
@@ -56,7 +61,7 @@ export class PreviewDriver {
     page.on('pageerror', (error) => this.consoleMessages.push(error.stack ?? error.message));
     page.on('console', (message) => {
       const isProblem = message.type() === 'warning' || message.type() === 'error';
-      if (isProblem && !IGNORED_MESSAGE_PATTERN.test(message.text())) {
+      if (isProblem && !IGNORED_MESSAGE_PATTERNS.some((pattern) => pattern.test(message.text()))) {
         this.consoleMessages.push(message.text());
       }
     });
@@ -78,7 +83,10 @@ export class PreviewDriver {
       bundleResponse,
       this.page.goto(url.href, { timeout: LOAD_TIMEOUT_MS }),
     ]);
-    if (!response.ok()) throw new Error(`The bundle has an error. Open ${response.url()}`);
+    if (!response.ok()) {
+      const reply = await this.page.request.get(response.url());
+      throw new Error(`The bundle cannot be built: ${await reply.text()}`);
+    }
     await this.page.waitForFunction(() => 'preview' in window);
     await this.app.getByRole('button').first().waitFor();
   }
