@@ -7,6 +7,13 @@ import { format, TextDecoder } from 'node:util';
 // A phone has no Buffer, so there the library uses its own decoders.
 Object.assign(globalThis, { TextDecoder });
 
+// expo-router's testing library installs this mock, which lacks these hooks.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual<object>('react-native-reanimated/mock'),
+  useComposedEventHandler: () => () => undefined,
+  useReducedMotion: () => false,
+}));
+
 const consoleMessages: string[] = [];
 
 function recordConsoleMessage(...parameters: unknown[]): void {
