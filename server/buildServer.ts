@@ -40,6 +40,10 @@ export async function buildServer(
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleNotFound);
   server.addHook('onResponse', logResponse);
+  // close() ends only the connections that are idle at that moment, and waits for the others.
+  server.addHook('onResponse', async () => {
+    if (!server.server.listening) server.server.closeIdleConnections();
+  });
 
   const requestPool = createPool(config.databaseUrl, {
     statement_timeout: QUERY_TIMEOUT_MS,

@@ -14,6 +14,8 @@ CREATE TABLE search_names (
   terms text COLLATE "C" NOT NULL,
   geom geometry(Point, 3857) NOT NULL
 );
+-- Estimating the selectivity of a hundred LIKE patterns takes as long as running the query.
+ALTER TABLE search_names ALTER terms SET STATISTICS 0;
 CREATE INDEX ON search_names USING gist (geom);
 CREATE INDEX ON search_names (region_id);
 

@@ -2,43 +2,48 @@ import type { LatLon } from '@core/models/geo';
 import type { Place } from '@core/models/place';
 
 import type { Queryable } from '../database/pool';
+import type { QueryMatcher, TokenMatcher } from './matchers';
 
 export interface Candidate extends Place {
   terms: string;
   importance: number;
 }
 
-/** Regular expressions for `search_names.terms`. A name matches the phrase, or all of the words. */
-export interface TermPatterns {
-  phrase: string;
-  words: string[];
-}
-
-const NEARBY_NAME_COUNT = 3_000;
+const NEARBY_NAME_COUNT = 2_000;
 const MAX_CANDIDATE_COUNT = 300;
 
 const CANDIDATE_COLUMNS = `
   place_id AS id, label, kind, elevation_m AS "elevationM", importance, terms,
   round(ST_Y(ST_Transform(geom, 4326))::numeric, 6)::float8 AS lat,
   round(ST_X(ST_Transform(geom, 4326))::numeric, 6)::float8 AS lon`;
-const MATCH_CONDITION = '(terms ~ $1 OR terms ~ ALL($2))';
+
+/** Returns an SQL condition on `terms`, and appends the values of its placeholders to `values`. */
+function buildCondition({ phrase, words }: QueryMatcher, values: unknown[]): string {
+  const bindValue = (value: unknown): string => `$${values.push(value)}`;
+  const buildTokenCondition = ({ prefixes, fragments }: TokenMatcher): string =>
+    `terms LIKE ANY(${bindValue(fragments.map((fragment) => `%${fragment}%`))}) AND ` +
+    `terms LIKE ANY(${bindValue(prefixes.map((prefix) => `% ${prefix}%`))})`;
+  const alternatives = words.length > 1 ? [[phrase], words] : [[phrase]];
+  return alternatives.map((tokens) => tokens.map(buildTokenCondition).join(' AND ')).join(' OR ');
+}
 
 /** Filters the names nearest to `position`. The work does not grow with the size of the table. */
 export async function findNearbyCandidates(
   database: Queryable,
-  patterns: TermPatterns,
+  matcher: QueryMatcher,
   position: LatLon,
 ): Promise<Candidate[]> {
+  const values = [position.lon, position.lat];
   const { rows } = await database.query<Candidate>(
     `SELECT ${CANDIDATE_COLUMNS}
      FROM (
        SELECT * FROM search_names
-       ORDER BY geom <-> ST_Transform(ST_Point($3, greatest(-85, least(85, $4::float8)), 4326), 3857)
+       ORDER BY geom <-> ST_Transform(ST_Point($1, greatest(-85, least(85, $2::float8)), 4326), 3857)
        LIMIT ${NEARBY_NAME_COUNT}
      ) AS nearby
-     WHERE ${MATCH_CONDITION}
+     WHERE (${buildCondition(matcher, values)})
      LIMIT ${MAX_CANDIDATE_COUNT}`,
-    [patterns.phrase, patterns.words, position.lon, position.lat],
+    values,
   );
   return rows;
 }
@@ -46,25 +51,26 @@ export async function findNearbyCandidates(
 /** Filters the first `rowsPerPrefix` index entries of each prefix, from anywhere in the world. */
 export async function findPrefixCandidates(
   database: Queryable,
-  patterns: TermPatterns,
+  matcher: QueryMatcher,
   prefixes: string[],
   rowsPerPrefix: number,
 ): Promise<Candidate[]> {
+  const values = [prefixes, rowsPerPrefix];
   // '{' sorts after every character of a term.
   const { rows } = await database.query<Candidate>(
     `SELECT ${CANDIDATE_COLUMNS}
      FROM search_names
      WHERE id = ANY(ARRAY(
-       SELECT name_id FROM unnest($3::text[]) AS prefix, LATERAL (
+       SELECT name_id FROM unnest($1::text[]) AS prefix, LATERAL (
          SELECT name_id FROM search_terms
          WHERE term >= prefix AND term < prefix || '{'
          ORDER BY term, importance DESC
-         LIMIT $4
+         LIMIT $2
        ) AS entry
-     )) AND ${MATCH_CONDITION}
+     )) AND (${buildCondition(matcher, values)})
      ORDER BY importance DESC
      LIMIT ${MAX_CANDIDATE_COUNT}`,
-    [patterns.phrase, patterns.words, prefixes, rowsPerPrefix],
+    values,
   );
   return rows;
 }

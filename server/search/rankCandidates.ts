@@ -4,7 +4,8 @@ import { computeDistanceM } from '@core/geo/distance';
 import type { LatLon } from '@core/models/geo';
 import type { Place } from '@core/models/place';
 
-import type { Candidate, TermPatterns } from './findCandidates';
+import type { Candidate } from './findCandidates';
+import { WILDCARD, type QueryMatcher, type TokenMatcher } from './matchers';
 
 const MAX_RESULT_COUNT = 15;
 
@@ -17,14 +18,19 @@ const DISTANCE_SCALE_M = 2_000;
 /** Results with the same label and kind within this distance are one place. */
 const DUPLICATE_DISTANCE_M = { line: 3_000, point: 300 };
 
+function buildPattern({ prefixes }: TokenMatcher): string {
+  return ` (?:${prefixes.join('|').replaceAll(WILDCARD, '.')})`;
+}
+
 /** Returns a function that scores `terms` by the best kind of match, or with 0 for none. */
-function createMatchScorer({ phrase, words }: TermPatterns): (terms: string) => number {
+function createMatchScorer(matcher: QueryMatcher): (terms: string) => number {
+  const phrase = buildPattern(matcher.phrase);
   const rules = [
-    { score: MATCH_SCORES.wholeName, patterns: [`^${phrase}( |$)`] },
-    { score: MATCH_SCORES.nameEnd, patterns: [`${phrase}( |$)`] },
+    { score: MATCH_SCORES.wholeName, patterns: [`^${phrase}(?: |$)`] },
+    { score: MATCH_SCORES.nameEnd, patterns: [`${phrase}(?: |$)`] },
     { score: MATCH_SCORES.nameStart, patterns: [`^${phrase}`] },
     { score: MATCH_SCORES.phrase, patterns: [phrase] },
-    { score: MATCH_SCORES.allWords, patterns: words },
+    { score: MATCH_SCORES.allWords, patterns: matcher.words.map(buildPattern) },
   ].map(({ score, patterns }) => ({ score, regexes: patterns.map((text) => new RegExp(text)) }));
   return (terms) =>
     rules.find(({ regexes }) => regexes.every((regex) => regex.test(terms)))?.score ?? 0;
@@ -43,11 +49,11 @@ function isSamePlace(first: Place, second: Place): boolean {
 /** Returns the best distinct places, best first. */
 export function rankCandidates(
   candidates: Candidate[],
-  patterns: { exact: TermPatterns; typo: TermPatterns },
+  matchers: Record<'exact' | 'typo', QueryMatcher>,
   position: LatLon | null,
 ): Place[] {
-  const scoreExactMatch = createMatchScorer(patterns.exact);
-  const scoreTypoMatch = createMatchScorer(patterns.typo);
+  const scoreExactMatch = createMatchScorer(matchers.exact);
+  const scoreTypoMatch = createMatchScorer(matchers.typo);
   const computeScore = (candidate: Candidate): number => {
     const distanceM = position ? computeDistanceM(position, candidate) : 0;
     const distancePenalty = Math.log10(1 + distanceM / DISTANCE_SCALE_M);

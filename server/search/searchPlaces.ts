@@ -4,22 +4,15 @@ import type { LatLon } from '@core/models/geo';
 import type { Place } from '@core/models/place';
 
 import type { Queryable } from '../database/pool';
-import { findNearbyCandidates, findPrefixCandidates, type TermPatterns } from './findCandidates';
+import { findNearbyCandidates, findPrefixCandidates } from './findCandidates';
+import { buildMatchers, listTypoVariants, MIN_TYPO_TOKEN_LENGTH } from './matchers';
 import { rankCandidates } from './rankCandidates';
-import { parseQuery, type ParsedQuery } from './terms';
-import { buildTypoPattern, listTypoVariants, MIN_TYPO_TOKEN_LENGTH } from './typos';
+import { parseQuery } from './terms';
 
 const ROWS_PER_EXACT_PREFIX = 500;
 const ROWS_PER_TYPO_PREFIX = 20;
 /** Shorter words, such as `de`, start too many terms to be worth a lookup of their own. */
 const MIN_LOOKUP_WORD_LENGTH = 3;
-
-function buildPatterns(query: ParsedQuery, toPattern: (token: string) => string): TermPatterns {
-  return {
-    phrase: ` ${toPattern(query.phrase)}`,
-    words: query.words.map((word) => ` ${toPattern(word)}`),
-  };
-}
 
 /**
  * Finds places by name prefix, among the names near `position` and in a global index. When nothing
@@ -33,8 +26,7 @@ export async function searchPlaces(
   const query = parseQuery(text);
   if (query === null) return [];
   const { phrase, words } = query;
-  const exact = buildPatterns(query, (token) => token);
-  const typo = buildPatterns(query, buildTypoPattern);
+  const { exact, typo } = buildMatchers(query);
   const lookupWords = words.filter((word) => word.length >= MIN_LOOKUP_WORD_LENGTH);
 
   const nearby = position ? await findNearbyCandidates(database, exact, position) : [];
@@ -48,7 +40,9 @@ export async function searchPlaces(
   }
   if (canHaveTypo && global.length === 0) {
     const longestWord = greatest(words, (word) => word.length) ?? phrase;
-    const variants = [...new Set([phrase, longestWord].flatMap(listTypoVariants))];
+    const variants = [
+      ...new Set([phrase, longestWord].flatMap((token) => listTypoVariants(token))),
+    ];
     candidates.push(
       ...(await findPrefixCandidates(database, typo, variants, ROWS_PER_TYPO_PREFIX)),
     );

@@ -103,9 +103,7 @@ export const routingStep: ImportStep = {
     }
 
     if (uncoveredCount > 0) {
-      context.reportWarning(
-        `${uncoveredCount} ways are outside elevation.tif and are not routable`,
-      );
+      context.reportWarning(`Ways outside elevation.tif are not routable: ${uncoveredCount}`);
     }
     return `${wayCount} walkable ways`;
   },

@@ -12,9 +12,10 @@ const MAX_LINE_LENGTH = 64 * 1024 * 1024;
 
 function parseEntityLine(line: string, lineNumber: number): WikidataPlace | null {
   try {
-    if (!line.startsWith('{') || !line.endsWith('}')) throw new Error('expected a JSON object');
-    // Nine in ten entities have no coordinates, and are not worth parsing.
-    return line.includes('"P625"') ? parseWikidataEntity(JSON.parse(line)) : null;
+    // Most entities have no coordinates. Parse those only when the line may be truncated.
+    const isComplete = line.startsWith('{') && line.endsWith('},');
+    if (isComplete && !line.includes('"P625"')) return null;
+    return parseWikidataEntity(JSON.parse(line.replace(/,$/, '')));
   } catch (cause) {
     throw new Error(`line ${lineNumber} is not a complete Wikidata entity`, { cause });
   }
@@ -36,7 +37,7 @@ export async function* readWikidataDump(filePath: string): AsyncGenerator<Wikida
   try {
     for await (const rawLine of lines) {
       lineNumber += 1;
-      const line = rawLine.trim().replace(/,$/, '');
+      const line = rawLine.trim();
       if (!['', '[', ']'].includes(line)) yield parseEntityLine(line, lineNumber);
     }
   } catch (error) {
