@@ -80,7 +80,7 @@ function formatPartialShare(share: number): string {
 /** Returns what the hiker will not get from a download that is allowed. */
 export function formatLimitation(estimate: DownloadEstimate, maxZoom: number): string | null {
   if (estimate.coveredShare < 1) {
-    return `The map covers only ${formatPartialShare(estimate.coveredShare)} of this area.`;
+    return `Only ${formatPartialShare(estimate.coveredShare)} of this area has a map.`;
   }
   if (estimate.imageryShare !== null && estimate.imageryShare < 1) {
     return `Satellite covers ${formatPartialShare(estimate.imageryShare)}. The rest is topo.`;

@@ -99,7 +99,7 @@ export function NewAreaEditor({
           <View style={[commonStyles.spreadRow, commonStyles.passThrough]}>
             <IconButton icon="arrow-left" label="Back" onPress={onBack} />
             <IconButton
-              icon="arrow-expand-all"
+              icon="arrow-all"
               label="Adjust area with buttons"
               isActive={mode === 'adjust'}
               onPress={() => setMode(mode === 'adjust' ? 'download' : 'adjust')}
