@@ -7,9 +7,10 @@ import { format, TextDecoder } from 'node:util';
 // A phone has no Buffer, so there the library uses its own decoders.
 Object.assign(globalThis, { TextDecoder });
 
-// expo-router's testing library installs this mock, which lacks these hooks.
+// expo-router's testing library installs this mock, whose hooks below are missing or incomplete.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual<object>('react-native-reanimated/mock'),
+  useAnimatedRef: () => () => undefined,
   useComposedEventHandler: () => () => undefined,
   useReducedMotion: () => false,
 }));

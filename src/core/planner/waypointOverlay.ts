@@ -39,7 +39,8 @@ export function buildWaypointOverlay(waypoints: DraftWaypoint[]): Overlay {
   }));
   return {
     id: 'planner-waypoints',
-    anchor: 'pin',
+    // A waypoint at the hiker's position must show its number.
+    anchor: 'position',
     data: { type: 'FeatureCollection', features },
     layers: WAYPOINT_LAYERS,
   };

@@ -15,7 +15,7 @@ import { useAppStore, useStores } from '@state/StoresContext';
 const PRESSABLE_LAYER_IDS = [WAYPOINT_LAYER_ID, ...PLACE_LAYER_IDS];
 const SINGLE_POINT_MARGIN_M = 800;
 const PLAN_MARGIN_M = 100;
-const WORLD_CAMERA: CameraTarget = { center: { lat: 0, lon: 0 }, zoom: 0 };
+const WORLD_CAMERA: CameraTarget = { center: { lat: 30, lon: 0 }, zoom: 1 };
 
 function fitPoints(points: GeometryPoint[]): CameraTarget | null {
   if (points.length === 0) return null;
@@ -23,7 +23,10 @@ function fitPoints(points: GeometryPoint[]): CameraTarget | null {
   return { bbox: expandBbox(computeBbox(points), marginM) };
 }
 
-interface PlannerMapProps extends Pick<MapViewProps, 'onPress' | 'onLongPress' | 'onGestureStart'> {
+interface PlannerMapProps extends Pick<
+  MapViewProps,
+  'onPress' | 'onLongPress' | 'onGestureStart' | 'onViewportChange'
+> {
   /** The camera keeps these in view; it stays where it is for an empty list. Memoize it. */
   focusPoints: GeometryPoint[];
   /** Further overlays. */
@@ -46,9 +49,9 @@ export function PlannerMap({ focusPoints, children, ...handlers }: PlannerMapPro
     <BaseMap initialCamera={initialCamera} pressableLayerIds={PRESSABLE_LAYER_IDS} {...handlers}>
       <MapCamera target={target} />
       {children}
-      <MapOverlay {...waypointOverlay} />
       {selectedPlace && <PlaceOverlay place={selectedPlace} />}
       <PositionOverlay />
+      <MapOverlay {...waypointOverlay} />
     </BaseMap>
   );
 }

@@ -6,11 +6,13 @@ import { findPressedWaypointId } from '@core/planner/waypointOverlay';
 import { createCoordinatesPlace, findPressedPlace } from '@core/search/places';
 import { goBack } from '@features/common/goBack';
 import { ChartMarkerOverlay } from '@features/map/ChartMarkerOverlay';
+import { CreditsButton } from '@features/map/CreditsButton';
 import { LayerButton } from '@features/map/LayerButton';
 import { MapLayout } from '@features/map/MapLayout';
 import { RouteOverlay } from '@features/map/RouteOverlay';
+import { ScaleBar } from '@features/map/ScaleBar';
 import { PlaceSheet } from '@features/search/PlaceSheet';
-import type { MapPress } from '@services/map';
+import type { MapPress, MapViewport } from '@services/map';
 import { useAppStore } from '@state/StoresContext';
 import { IconButton } from '@ui/IconButton';
 
@@ -36,6 +38,7 @@ export function PlannerScreen(): ReactElement {
   const getMyPosition = useMyPosition();
   const [selectedWaypointId, setSelectedWaypointId] = useState<string | null>(null);
   const [selectedM, setSelectedM] = useState<number | null>(null);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
   // A touch on the map frees the camera, so that the map does not move under the finger.
   const [isCameraFree, setIsCameraFree] = useState(false);
 
@@ -132,12 +135,15 @@ export function PlannerScreen(): ReactElement {
       <MapLayout
         topLeft={<IconButton icon="arrow-left" label="Back" onPress={goBack} />}
         rail={isShown ? [] : editingButtons}
+        bottomLeft={isShown ? undefined : <ScaleBar viewport={viewport} />}
+        bottomRight={isShown ? undefined : <CreditsButton />}
         sheet={renderSheet()}
       >
         <PlannerMap
           focusPoints={focusPoints}
           onPress={handleMapPress}
           onLongPress={handleMapLongPress}
+          onViewportChange={setViewport}
           onGestureStart={() => setIsCameraFree(true)}
         >
           {route && (

@@ -5,9 +5,12 @@ import type { RouteReply } from '@core/api/schemas';
 import { formatDuration } from '@core/format/time';
 import { computeEstimateS } from '@core/pace/estimate';
 import type { RouteProfile } from '@core/route/profile';
+import { getElevationAt } from '@core/route/sampling';
 import { spacing } from '@core/tokens';
+import { LatestStartText } from '@features/common/LatestStartText';
 import { useFormatters } from '@features/common/useFormatters';
 import { useAppStore } from '@state/StoresContext';
+import { AppText } from '@ui/AppText';
 import { commonStyles } from '@ui/commonStyles';
 import { ElevationChart } from '@ui/ElevationChart';
 import { FigureRow } from '@ui/FigureRow';
@@ -20,6 +23,24 @@ import { SaveButtons } from './SaveButtons';
 import { SurfaceBar } from './SurfaceBar';
 
 const CHART_HEIGHT = 64;
+
+/** Shares the chart's top line with the label of the highest elevation. */
+function SelectedPointText({
+  profile,
+  alongM,
+}: {
+  profile: RouteProfile;
+  alongM: number;
+}): ReactElement | null {
+  const { formatDistanceText, formatLengthText } = useFormatters();
+  const elevationM = getElevationAt(profile, alongM);
+  if (elevationM === null) return null;
+  return (
+    <AppText variant="label" isAccent style={styles.selectedPoint}>
+      {`${formatLengthText(elevationM)} at ${formatDistanceText(alongM)}`}
+    </AppText>
+  );
+}
 
 interface ResultSheetProps {
   reply: RouteReply;
@@ -74,15 +95,19 @@ export function ResultSheet({
         <DifficultyWarning difficulty={reply.difficulty} />
         {!isCollapsed && (
           <>
-            <ElevationChart
-              profile={profile}
-              height={CHART_HEIGHT}
-              formatters={formatters}
-              hasAxisLabels
-              selectedM={selectedM}
-              onSelect={onSelect}
-            />
+            <View>
+              <ElevationChart
+                profile={profile}
+                height={CHART_HEIGHT}
+                formatters={formatters}
+                hasAxisLabels
+                selectedM={selectedM}
+                onSelect={onSelect}
+              />
+              {selectedM !== null && <SelectedPointText profile={profile} alongM={selectedM} />}
+            </View>
             <SurfaceBar surface={reply.surface} />
+            <LatestStartText shape={profile.shape} />
           </>
         )}
       </Sheet>
@@ -93,5 +118,6 @@ export function ResultSheet({
 const styles = StyleSheet.create({
   // The rest of the screen shows the route.
   frame: { maxHeight: '70%', flexShrink: 1 },
+  selectedPoint: { position: 'absolute', top: 0, right: 0 },
   header: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
 });

@@ -73,6 +73,7 @@ export const WaypointRow = memo(function WaypointRow({
         isPlain
         onPress={() => removeWaypoint(waypoint.id)}
       />
+      <View style={styles.divider} />
     </View>
   );
 });
@@ -82,9 +83,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: spacing.xs,
+    paddingBottom: 1,
     backgroundColor: colors.background,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
+  },
+  divider: {
+    position: 'absolute',
+    right: spacing.md,
+    bottom: 0,
+    left: spacing.md,
+    height: 1,
+    backgroundColor: colors.divider,
   },
   handle: { width: sizes.touchTarget, height: sizes.touchTarget },
   badge: { minWidth: BADGE_SIZE, height: BADGE_SIZE, justifyContent: 'center' },
