@@ -23,6 +23,7 @@ const stepSchema = latLonSchema.extend({
   t: timeSchema,
   alongM: nonNegativeSchema.nullable(),
   levelM: z.number().nullable(),
+  activeS: nonNegativeSchema,
   total: z.object({
     movingS: nonNegativeSchema,
     distanceM: nonNegativeSchema,
@@ -65,7 +66,7 @@ const snapshotSchema: z.ZodType<SnapshotRecord> = z.object({
   position: trackPointSchema.nullable(),
   motion: z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('moving') }),
-    z.object({ kind: z.literal('stopped'), point: trackPointSchema }),
+    z.object({ kind: z.literal('stopped'), position: latLonSchema, pausesAtMs: timeSchema }),
     z.object({ kind: z.literal('resuming') }),
   ]),
   steps: z.array(stepSchema),

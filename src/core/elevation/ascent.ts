@@ -1,5 +1,5 @@
 /** A change of direction counts only when the elevation then moves by at least this much. */
-const HYSTERESIS_M = 10;
+const HYSTERESIS_M = 8;
 
 export interface CumulativeClimb {
   ascentsM: Float64Array;

@@ -13,9 +13,15 @@ const DESCENT_M_PER_EFFORT_KM = 200;
 
 /** Over a whole hike, climbing slows people less than the live formula assumes. */
 const WHOLE_HIKE_ASCENT_M_PER_EFFORT_KM = 125;
-/** The estimate weighs as much as this much measured moving time. */
-const ESTIMATE_WEIGHT_S = 15 * 60;
-const BREAK_FACTOR = 1.2;
+
+/** The constants that are fitted to recorded hikes. bench/corpus/hikes.ts cross-validates them. */
+export interface BreakConstants {
+  /** The estimate weighs as much as this much measured moving time. */
+  estimateWeightS: number;
+  breakFactor: number;
+}
+
+const BREAK_CONSTANTS: BreakConstants = { estimateWeightS: 30 * 60, breakFactor: 1.15 };
 
 /** The terrain covered in `movingS` seconds of moving time. */
 export interface Effort {
@@ -58,13 +64,17 @@ export function computeMovingTimeS(terrain: Terrain, model: PaceModel): number {
 }
 
 /** Forecasts clock time: the whole hike's pace, shrunk towards the estimate, plus typical breaks. */
-export function computeTimeWithBreaksS(terrain: Terrain, model: PaceModel): number {
+export function computeTimeWithBreaksS(
+  terrain: Terrain,
+  model: PaceModel,
+  { estimateWeightS, breakFactor } = BREAK_CONSTANTS,
+): number {
   const effortKm = computeEffortKm(terrain, WHOLE_HIKE_ASCENT_M_PER_EFFORT_KM);
   if (effortKm === 0) return 0;
   const estimatePaceS = computeEstimateS(terrain, model.baseSpeedKmh) / effortKm;
   const walkedKm = computeEffortKm(model.wholeHike, WHOLE_HIKE_ASCENT_M_PER_EFFORT_KM);
   const paceS =
-    (model.wholeHike.movingS + ESTIMATE_WEIGHT_S) / (walkedKm + ESTIMATE_WEIGHT_S / estimatePaceS);
-  const forecastS = effortKm * paceS * BREAK_FACTOR * SNOW_FACTORS[model.snowType];
+    (model.wholeHike.movingS + estimateWeightS) / (walkedKm + estimateWeightS / estimatePaceS);
+  const forecastS = effortKm * paceS * breakFactor * SNOW_FACTORS[model.snowType];
   return Math.max(forecastS, computeMovingTimeS(terrain, model));
 }

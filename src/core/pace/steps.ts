@@ -9,11 +9,12 @@ import { computeEffortKm, NO_EFFORT, type Effort } from './pace';
 const PACE_WINDOW_S = 20 * 60;
 /** Longer than the pace window, because detecting a stop removes the newest steps. */
 const HISTORY_S = PACE_WINDOW_S + 5 * 60;
+export const MIN_MOVING_SPEED_M_PER_S = 0.5 / 3.6;
 /** A faster step is a ride or a GPS jump, and would make the ETA optimistic. */
 const MAX_WALKING_SPEED_M_PER_S = 15 / 3.6;
 /** Progress beyond both this speed and twice the displacement is a jump to another pass. */
 const MAX_ROUTE_SPEED_M_PER_S = 2;
-/** Seconds per effort km, for the step that ends a stop before any pace is measured. */
+/** Seconds per effort km, for a step that includes standing before any pace is measured. */
 const FALLBACK_PACE_S = 15 * 60;
 
 /** A recorded position, with the session's effort up to it. */
@@ -23,6 +24,8 @@ export interface Step extends LatLon {
   alongM: number | null;
   /** The elevation after hysteresis. */
   levelM: number | null;
+  /** Seconds since the first step, less the detected stops. */
+  activeS: number;
   total: Effort;
 }
 
@@ -56,7 +59,7 @@ export function computePaceS(effort: Effort): number | null {
 /** Uses the route's profile where the step follows it, so pace and remaining effort share a scale. */
 function measureTerrain(
   from: Step,
-  to: Omit<Step, 'total'>,
+  to: Omit<Step, 'activeS' | 'total'>,
   profile: RouteProfile | null,
 ): Terrain {
   const distanceM = computeDistanceM(from, to);
@@ -77,7 +80,6 @@ export interface StepInput {
   point: TrackPoint;
   alongM: number | null;
   profile: RouteProfile | null;
-  /** The step includes a stop, so its moving time is inferred from the pace and not measured. */
   isAfterStop: boolean;
 }
 
@@ -88,17 +90,21 @@ export function appendStep(steps: readonly Step[], input: StepInput): Step[] {
   const levelM =
     ele === undefined ? previousLevelM : advanceElevationLevel(previousLevelM ?? ele, ele);
   const step = { t, lat, lon, alongM: input.alongM, levelM };
-  if (!previous) return [{ ...step, total: NO_EFFORT }];
+  if (!previous) return [{ ...step, activeS: 0, total: NO_EFFORT }];
 
   const elapsedS = (t - previous.t) / 1000;
-  if (computeDistanceM(previous, step) > elapsedS * MAX_WALKING_SPEED_M_PER_S) {
-    return [...steps.slice(0, -1), { ...step, total: previous.total }];
+  const speedMPerS = computeDistanceM(previous, step) / elapsedS;
+  if (speedMPerS > MAX_WALKING_SPEED_M_PER_S) {
+    return [...steps.slice(0, -1), { ...step, activeS: previous.activeS, total: previous.total }];
   }
 
   const terrain = measureTerrain(previous, step, input.profile);
   const inferMovingS = (): number =>
     computeEffortKm(terrain) * (computePaceS(measurePaceWindow(steps)) ?? FALLBACK_PACE_S);
-  const movingS = input.isAfterStop ? Math.min(elapsedS, inferMovingS()) : elapsedS;
+  // The moving time of a step that includes standing is inferred, which leaves the pace unchanged.
+  const includesStanding = input.isAfterStop || speedMPerS < MIN_MOVING_SPEED_M_PER_S;
+  const movingS = includesStanding ? Math.min(elapsedS, inferMovingS()) : elapsedS;
+  const activeS = previous.activeS + (input.isAfterStop ? movingS : elapsedS);
   const total = {
     movingS: previous.total.movingS + movingS,
     distanceM: previous.total.distanceM + computeHorizontalKm(terrain) * 1000,
@@ -108,5 +114,5 @@ export function appendStep(steps: readonly Step[], input: StepInput): Step[] {
 
   const recentIndex = steps.findIndex((old) => old.total.movingS > total.movingS - HISTORY_S);
   const firstIndex = Math.max(0, (recentIndex < 0 ? steps.length : recentIndex) - 1);
-  return [...steps.slice(firstIndex), { ...step, total }];
+  return [...steps.slice(firstIndex), { ...step, activeS, total }];
 }

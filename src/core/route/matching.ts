@@ -16,8 +16,6 @@ const BEND_FACTOR = 1.5;
 const JUMP_COST_M = 200;
 /** Offsets that differ by less than this are within the error of GPS and of the route's line. */
 const OFFSET_NOISE_M = 15;
-/** The displacement over which one metre of excess offset costs one metre. */
-const OFFSET_COST_DISTANCE_M = 20;
 /** Breaks ties in favour of the nearer pass. It is not accumulated. */
 const OFFSET_TIE_WEIGHT = 0.5;
 
@@ -74,8 +72,7 @@ export function matchRoutePosition(
         from.costM + computeTransitionCostM(alongM - from.alongM, displacementM, profile.lengthM),
     );
     const excessOffsetM = Math.max(0, offsetM - nearestM - OFFSET_NOISE_M);
-    const offsetWeight = Math.min(displacementM / OFFSET_COST_DISTANCE_M, 1);
-    return (transitionCostM ?? 0) + excessOffsetM * offsetWeight;
+    return (transitionCostM ?? 0) + excessOffsetM;
   }
 
   const candidates = passes

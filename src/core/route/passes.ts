@@ -109,10 +109,15 @@ function selectLocalMinima(projections: Projection[]): Projection[] {
 
 function mergeAdjacentPasses(passes: Pass[]): Pass[] {
   const merged: Pass[] = [];
+  let groupStartM = 0;
   for (const pass of passes) {
-    const previous = merged[merged.length - 1];
-    if (!previous || pass.alongM - previous.alongM > SAME_PASS_M) merged.push(pass);
-    else if (pass.offsetM < previous.offsetM) merged[merged.length - 1] = pass;
+    const nearest = merged[merged.length - 1];
+    if (!nearest || pass.alongM - groupStartM > SAME_PASS_M) {
+      merged.push(pass);
+      groupStartM = pass.alongM;
+    } else if (pass.offsetM < nearest.offsetM) {
+      merged[merged.length - 1] = pass;
+    }
   }
   return merged;
 }

@@ -2,7 +2,7 @@ import type { TrackPoint } from '../models/session';
 import { appendStep } from '../pace/steps';
 import { getRouteProfile } from '../route/profile';
 import { isAccurateFix, isValidFix, smoothFix } from './fixes';
-import { findStopStartIndex, hasLeftStop, isStepDue } from './motion';
+import { detectStop, hasLeftStop, isStepDue } from './motion';
 import { isOffRoute, updateProgress } from './progress';
 import { getAppliedUntilMs, type Session } from './session';
 import { appendTrackPoint } from './track';
@@ -19,12 +19,8 @@ function matchFix(session: Session, fix: TrackPoint): Session {
 
 function recordPosition(session: Session, point: TrackPoint): Session {
   const { steps, motion, progress, followedRoute } = session;
-  const stopStartIndex = motion.kind === 'moving' ? findStopStartIndex(steps, point) : null;
-  if (stopStartIndex !== null) {
-    // Dropping the steps of the window takes it out of the moving time and the pace.
-    const movingSteps = steps.slice(0, stopStartIndex + 1);
-    return { ...session, steps: movingSteps, motion: { kind: 'stopped', point } };
-  }
+  const stop = motion.kind === 'moving' ? detectStop(steps, point) : null;
+  if (stop) return { ...session, ...stop };
   if (motion.kind === 'moving' && !isStepDue(steps, point)) return session;
 
   return {
@@ -51,7 +47,7 @@ export function applyLocationFix(session: Session, fix: TrackPoint): Session {
   const point = isAccurateFix(fix) ? smoothFix(session.position, fix) : null;
   let next: Session = { ...session, lastFix: fix, position: point ?? session.position };
   if (next.motion.kind === 'stopped') {
-    if (!hasLeftStop(next.motion.point, point ?? fix)) return next;
+    if (!hasLeftStop(next.motion.position, point ?? fix)) return next;
     next = { ...next, motion: { kind: 'resuming' } };
   }
   next = matchFix(next, fix);

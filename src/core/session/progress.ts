@@ -14,8 +14,10 @@ const ARRIVAL_DISTANCE_M = 25;
 /** An arrived hiker may walk around within this distance of the end, and must have walked as far. */
 const ARRIVAL_AREA_M = 200;
 const BACKWARD_THRESHOLD_M = 150;
-/** A larger change of progress between two fixes is a jump to another pass, not walking. */
-const MAX_WALKED_ADVANCE_M = 100;
+/** Bounds how far a hiker must walk forwards again before the detection ends. */
+const MAX_BACKWARD_M = 225;
+/** Progress that exceeds the displacement by more than this is a jump to another pass. */
+const MAX_DETOUR_M = 100;
 const OFF_ROUTE_ALERT_DELAY_MS = 30_000;
 /** Less than the off-route distance, so that walking along that boundary alerts only once. */
 const REJOIN_DISTANCE_M = 40;
@@ -53,11 +55,12 @@ export function isWalkingBackwards(progress: Progress): boolean {
   return progress.backwardM >= BACKWARD_THRESHOLD_M && !progress.hasArrived;
 }
 
-function updateBackwardM(progress: Progress, match: RouteMatch): number {
+function updateBackwardM(progress: Progress, match: RouteMatch, fix: TrackPoint): number {
   const advanceM = match.alongM - progress.alongM;
-  const isWalked = !isOffRoute(match) && Math.abs(advanceM) <= MAX_WALKED_ADVANCE_M;
+  const displacementM = computeDistanceM(progress.memory.anchor ?? fix, fix);
+  const isWalked = !isOffRoute(match) && Math.abs(advanceM) <= displacementM + MAX_DETOUR_M;
   if (!isWalked || !progress.hasReachedRoute) return progress.backwardM;
-  return Math.min(Math.max(progress.backwardM - advanceM, 0), BACKWARD_THRESHOLD_M * 1.5);
+  return Math.min(Math.max(progress.backwardM - advanceM, 0), MAX_BACKWARD_M);
 }
 
 function updateOffRouteAlert(
@@ -104,7 +107,7 @@ export function updateProgress(
     memory: hasReachedRoute ? match.memory : progress.memory,
     hasReachedRoute,
     hasArrived,
-    backwardM: updateBackwardM(progress, match),
+    backwardM: updateBackwardM(progress, match, fix),
     ...updateOffRouteAlert(progress, match, fix),
   };
 }

@@ -15,6 +15,7 @@ import { getElevationAt, getPositionAt } from '../route/sampling';
 import { getDaylightDeadlineMs, getSunState, type SunState } from '../sunset/sun';
 import { evaluateSunsetWarning, type SunsetWarning } from '../sunset/warning';
 import { isAccurateFix } from './fixes';
+import { getPausedAtMs } from './motion';
 import { isOffRoute, isWalkingBackwards } from './progress';
 import { computeSessionMovingTimeS, type Session } from './session';
 
@@ -88,9 +89,12 @@ function getGpsStatus(lastFix: TrackPoint | null, nowMs: number): GpsStatus {
   return { kind: isAccurateFix(lastFix) ? 'good' : 'weak', accuracyM: lastFix.acc };
 }
 
-function getEtaKind({ progress, motion }: Session, pace: PaceModel): RouteStatus['etaKind'] {
+function getEtaKind(
+  { progress, motion, lastFix }: Session,
+  pace: PaceModel,
+): RouteStatus['etaKind'] {
   if (progress.hasArrived) return 'arrived';
-  if (motion.kind === 'stopped') return 'stopped';
+  if (getPausedAtMs(motion, lastFix) !== null) return 'stopped';
   return pace.livePaceS === null ? 'estimate' : 'live';
 }
 
@@ -99,12 +103,12 @@ function computeRouteStatus(
   profile: RouteProfile,
   { nowMs, pace, sun }: Pick<NavigationStatus, 'nowMs' | 'pace' | 'sun'>,
 ): RouteStatus {
-  const { progress, motion } = session;
+  const { progress, motion, lastFix } = session;
   const progressM = progress.hasArrived ? profile.lengthM : progress.alongM;
   const remaining = measureSection(profile, progressM, profile.lengthM);
   const remainingS = computeMovingTimeS(remaining, pace);
   const remainingWithBreaksS = computeTimeWithBreaksS(remaining, pace);
-  const departureMs = motion.kind === 'stopped' ? Math.min(motion.point.t, nowMs) : nowMs;
+  const departureMs = getPausedAtMs(motion, lastFix) ?? nowMs;
   const arrivalWithBreaksMs = nowMs + remainingWithBreaksS * 1000;
   return {
     profile,
@@ -169,7 +173,7 @@ export function computeNavigationStatus(
 
   return {
     nowMs,
-    state: session.motion.kind === 'stopped' ? 'paused' : 'active',
+    state: getPausedAtMs(session.motion, lastFix) === null ? 'active' : 'paused',
     elapsedS: Math.max(0, nowMs - session.startedAtMs) / 1000,
     movingTimeS,
     walkedM: session.track.distanceM,

@@ -3,8 +3,8 @@ import { getTimes } from 'suncalc';
 import type { LatLon } from '../models/geo';
 
 const DAY_MS = 86_400_000;
-/** Positions are rounded to 0.01°, which moves a sunset by about a second and lets the cache hit. */
-const POSITION_STEPS_PER_DEGREE = 100;
+/** Positions are rounded to 0.001°, so that consecutive fixes share one cached solar day. */
+const POSITION_STEPS_PER_DEGREE = 1000;
 
 /** The sun at one moment of a solar day, which runs from solar midnight to solar midnight. */
 export type SunState =
