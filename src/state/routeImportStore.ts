@@ -13,7 +13,7 @@ export type ImportErrorCode = GpxErrorCode | 'readFailed' | 'saveFailed';
 
 export type ImportStatus =
   | { phase: 'idle' }
-  | { phase: 'running'; fileName: string | null; progress: number }
+  | { phase: 'running'; fileName: string | null; percent: number }
   | { phase: 'failed'; fileName: string | null; code: ImportErrorCode; message: string };
 
 /** No action rejects. A failed or cancelled import stores nothing. */
@@ -40,33 +40,37 @@ export function createRouteImportStore(
   let abortController = new AbortController();
 
   const store = createStore<RouteImportState>()((set, get) => {
-    async function readRoute(document: ExternalDocument, signal: AbortSignal): Promise<Route> {
-      const showProgress = (progress: number): void =>
-        set({ status: { phase: 'running', fileName: document.name, progress } });
-      showProgress(0);
-      return importGpx(document, {
-        signal,
-        createId: () => system.createId(),
-        nowMs: clock.getNowMs(),
-        onProgress: showProgress,
-      });
+    function showProgress(fileName: string | null, progress: number): void {
+      const { status } = get();
+      const percent = Math.round(progress * 100);
+      // A render takes time from the parser, so only a visible change causes one.
+      if (status.phase === 'running' && status.percent === percent) return;
+      set({ status: { phase: 'running', fileName, percent } });
     }
 
     async function runImport(document: ExternalDocument): Promise<void> {
       abortController = new AbortController();
       const { signal } = abortController;
+      const fileName = document.name;
+      set({ status: { phase: 'running', fileName, percent: 0 } });
       let route: Route | null = null;
       try {
-        route = await readRoute(document, signal);
+        route = await importGpx(document, {
+          signal,
+          createId: () => system.createId(),
+          nowMs: clock.getNowMs(),
+          onProgress: (progress) => showProgress(fileName, progress),
+        });
         await routes.getState().addRoute(route);
         messages.getState().showMessage(`Imported “${route.name}”.`);
-        if (!signal.aborted) await importNextDocument();
       } catch (error) {
-        if (signal.aborted) return;
         const fallback = route === null ? READ_FAILURE : SAVE_FAILURE;
         const { code, message } = error instanceof GpxError ? error : fallback;
-        set({ status: { phase: 'failed', fileName: document.name, code, message } });
+        if (!signal.aborted) set({ status: { phase: 'failed', fileName, code, message } });
+        return;
       }
+      // After an abort, closeImport has already started the next document.
+      if (!signal.aborted) await importNextDocument();
     }
 
     async function importNextDocument(): Promise<void> {

@@ -126,7 +126,11 @@ describe('loadSavedWaypoints', () => {
     await getState().renameRoute(id, 'Über den See');
     const waypoints = await getState().loadSavedWaypoints();
     expect(waypoints).toMatchObject(
-      ['A', 'B', 'C'].map((label) => ({ label, routeId: id, routeName: 'Über den See' })),
+      ['Village', 'Spring', 'Lake'].map((label) => ({
+        label,
+        routeId: id,
+        routeName: 'Über den See',
+      })),
     );
   });
 });

@@ -71,7 +71,7 @@ function describeUnreadableRoutes(routeCount: number): string {
 }
 
 export function createRoutesStore(
-  { clock, files, storage, system }: Services,
+  { clock, files, storage, system }: Pick<Services, 'clock' | 'files' | 'storage' | 'system'>,
   { messages }: { messages: MessagesStore },
 ): RoutesStore {
   const repository = createRouteRepository(storage, files);

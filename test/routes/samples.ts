@@ -5,6 +5,7 @@ import type { SessionRecord } from '@core/models/session';
 import { createLine } from './gpxText';
 
 const CREATED_AT = '2027-09-09T10:00:00.000Z';
+const WAYPOINT_LABELS = ['Village', 'Spring', 'Lake'];
 
 /** An imported route of 4 km with 800 m of ascent. */
 export function createRoute(fields: Partial<Parameters<typeof buildRoute>[0]> = {}): Route {
@@ -29,7 +30,7 @@ export function createPlan(fields: Partial<RoutePlan> = {}): RoutePlan {
     name: 'Lake tour',
     roundTrip: false,
     waypoints: line.map(([lat, lon], order) => {
-      return { id: `waypoint-${order}`, lat, lon, label: 'ABC'.charAt(order), order };
+      return { id: `waypoint-${order}`, lat, lon, label: WAYPOINT_LABELS[order], order };
     }),
     reply: {
       geometry: line.map(([lat, lon, elevationM = 0]) => [lat, lon, elevationM]),

@@ -42,7 +42,7 @@ function* buildImportedRoute(
   const stats = computeGeometryStats(track);
   yield 1;
   const createdAt = new Date(nowMs).toISOString();
-  return buildRoute(
+  const route = buildRoute(
     {
       ...track,
       id: createId(),
@@ -55,6 +55,9 @@ function* buildImportedRoute(
     },
     stats,
   );
+  // The caller stores the route next, which is another long step.
+  yield 1;
+  return route;
 }
 
 /** Reads `file` into a route, without storing it. Rejects with `GpxError` for a bad file. */

@@ -1,5 +1,5 @@
 /** Steps run back to back for this long, which keeps the screen responsive during an import. */
-const SLICE_DURATION_MS = 12;
+const SLICE_DURATION_MS = 10;
 
 export interface RunOptions {
   /** Called between slices with a value from 0 to 1. */

@@ -23,12 +23,12 @@ describe('buildReversedRoute', () => {
   });
 
   it.each([
-    [false, 'CBA'],
-    [true, 'ACB'],
+    [false, ['Lake', 'Spring', 'Village']],
+    [true, ['Village', 'Lake', 'Spring']],
   ])('orders the waypoints when roundTrip is %s', (roundTrip, expected) => {
     const route = buildPlannedRoute(createPlan({ roundTrip }), IDENTITY);
     const { waypoints } = buildReversedRoute(route, IDENTITY);
-    expect(waypoints).toMatchObject([...expected].map((label, order) => ({ label, order })));
+    expect(waypoints).toMatchObject(expected.map((label, order) => ({ label, order })));
   });
 
   it.each([

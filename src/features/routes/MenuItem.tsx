@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@core/tokens';
 import { AppText } from '@ui/AppText';
@@ -35,7 +34,7 @@ export function MenuItem({
       style={styles.item}
     >
       {isBusy ? (
-        <ActivityIndicator size={sizes.icon} aria-hidden />
+        <ActivityIndicator color={colors.accent} style={styles.spinner} aria-hidden />
       ) : (
         <Icon name={icon} color={isDisabled ? colors.outline : colors.accent} />
       )}
@@ -48,6 +47,7 @@ export function MenuItem({
 }
 
 const styles = StyleSheet.create({
+  spinner: { width: sizes.icon },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -58,8 +58,8 @@ export function RouteImportSheet(): ReactElement | null {
         footer={<SecondaryButton label="Cancel" onPress={closeImport} />}
       >
         <FileName name={status.fileName} />
-        <AppText variant="figure" isAccent>{`${Math.round(status.progress * 100)}%`}</AppText>
-        <ProgressBar progress={status.progress} label="Import progress" />
+        <AppText variant="figure" isAccent>{`${status.percent}%`}</AppText>
+        <ProgressBar progress={status.percent / 100} label="Import progress" />
       </ModalSheet>
     );
   }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '@core/format/time';
 import type { RouteSummary } from '@core/models/route';
-import { spacing } from '@core/tokens';
+import { colors, spacing } from '@core/tokens';
 import { useFormatters } from '@features/common/useFormatters';
 import { COVERAGE_LABELS } from '@features/offline/offlineText';
 import { useRouteCoverage } from '@features/offline/useRouteCoverage';
@@ -14,6 +14,7 @@ import { Icon } from '@ui/Icon';
 import { IconButton } from '@ui/IconButton';
 import { Touchable } from '@ui/Touchable';
 
+import { FactLine } from './FactLine';
 import { RouteThumbnail } from './RouteThumbnail';
 
 const KIND_LABELS: Record<RouteSummary['kind'], string> = {
@@ -35,7 +36,8 @@ export const RouteRow = memo(function RouteRow({
 }: RouteRowProps): ReactElement {
   const { formatDistanceText, formatLengthText } = useFormatters();
   const { clock } = useServices();
-  const distance = formatDistanceText(summary.distanceM);
+  const isSinglePoint = summary.distanceM === 0;
+  const distance = isSinglePoint ? 'Single point' : formatDistanceText(summary.distanceM);
   const ascent = summary.ascentM === null ? 'unknown' : formatLengthText(summary.ascentM);
   const kind = KIND_LABELS[summary.kind];
   const date = formatDate(Date.parse(summary.createdAt), clock.getNowMs());
@@ -56,10 +58,23 @@ export const RouteRow = memo(function RouteRow({
           <AppText variant="rowTitle" numberOfLines={2}>
             {summary.name}
           </AppText>
-          <AppText variant="label" isAccent>
-            {`${distance}\u00A0· ↑\u00A0${ascent}`}
-          </AppText>
-          <AppText>{`${kind}\u00A0· ${date.replaceAll(' ', '\u00A0')}`}</AppText>
+          <FactLine isAccent>
+            <AppText variant="label" isAccent>
+              {distance}
+            </AppText>
+            {!isSinglePoint && (
+              <>
+                <Icon name="arrow-up" size={20} color={colors.accent} />
+                <AppText variant="label" isAccent>
+                  {ascent}
+                </AppText>
+              </>
+            )}
+          </FactLine>
+          <FactLine>
+            <AppText>{kind}</AppText>
+            <AppText>{date}</AppText>
+          </FactLine>
           {coverageLabel && (
             <View style={styles.coverage}>
               <Icon name={coverageLabel.icon} size={20} />

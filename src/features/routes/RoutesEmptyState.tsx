@@ -6,12 +6,14 @@ import { EmptyState } from '@ui/EmptyState';
 
 import { TerrainIllustration } from './TerrainIllustration';
 
-const MAX_ILLUSTRATION_SIZE = 228;
-const ILLUSTRATION_HEIGHT_RATIO = 0.48;
+const ILLUSTRATION_SIZE_RANGE = { min: 72, max: 228 };
+/** Three lines at the largest text size, with their margins. */
+const TITLE_HEIGHT = 190;
 
 export function RoutesEmptyState(): ReactElement {
   const [height, setHeight] = useState(Infinity);
-  const size = Math.min(MAX_ILLUSTRATION_SIZE, Math.floor(height * ILLUSTRATION_HEIGHT_RATIO));
+  const { min, max } = ILLUSTRATION_SIZE_RANGE;
+  const size = Math.min(Math.max(height - TITLE_HEIGHT, min), max);
   return (
     <View
       style={commonStyles.fill}

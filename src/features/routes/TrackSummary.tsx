@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import type { RouteSummary } from '@core/models/route';
 import type { SessionRecord } from '@core/models/session';
+import { goBack } from '@features/common/goBack';
 import { useAppStore, useStores } from '@state/StoresContext';
 import { ButtonRow } from '@ui/ButtonRow';
 import { EmptyState } from '@ui/EmptyState';
@@ -13,6 +13,7 @@ import { ScreenHeader } from '@ui/ScreenHeader';
 import { SecondaryButton } from '@ui/SecondaryButton';
 
 import { DeleteRouteSheet } from './DeleteRouteSheet';
+import { goToMap } from './goToMap';
 import { RouteMenu } from './RouteMenu';
 import { TrackDetails } from './TrackDetails';
 import { useExportRoute } from './useExportRoute';
@@ -21,20 +22,19 @@ import { useRoute } from './useRoute';
 interface TrackSummaryProps {
   summary: RouteSummary;
   session: SessionRecord;
-  onLeave: () => void;
 }
 
-export function TrackSummary({ summary, session, onLeave }: TrackSummaryProps): ReactElement {
+export function TrackSummary({ summary, session }: TrackSummaryProps): ReactElement {
   const stores = useStores();
   const route = useRoute(summary);
   const canContinue = useAppStore('session', (state) => state.continuableSessionId === summary.id);
   const { isExporting, exportRoute } = useExportRoute(summary.id);
   const [sheet, setSheet] = useState<'menu' | 'delete' | null>(null);
-  const sheetProps = { summary, onClose: () => setSheet(null), onDeleted: onLeave };
+  const sheetProps = { summary, onClose: () => setSheet(null), onDeleted: goBack };
 
   async function continueHike(): Promise<void> {
     await stores.session.getState().continueSession();
-    router.dismissTo('/');
+    goToMap();
   }
 
   const footer = (
@@ -64,7 +64,7 @@ export function TrackSummary({ summary, session, onLeave }: TrackSummaryProps): 
     <Screen footer={footer}>
       <ScreenHeader
         title={summary.name}
-        onBack={onLeave}
+        onBack={goBack}
         action={
           <IconButton
             icon="dots-vertical"

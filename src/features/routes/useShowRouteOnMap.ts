@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useStores } from '@state/StoresContext';
+
+import { goToMap } from './goToMap';
 
 export const UNREADABLE_ROUTE_MESSAGE = 'This route could not be read.';
 
@@ -15,8 +16,7 @@ export function useShowRouteOnMap(): (routeId: string) => Promise<void> {
       if (runningSession !== null && runningSession.routeId !== routeId) {
         showMessage('Stop your hike first, then open another route.');
       } else if (runningSession !== null || (await map.getState().selectRoute(routeId))) {
-        if (router.canDismiss()) router.dismissAll();
-        router.navigate('/');
+        goToMap();
       } else {
         showMessage(UNREADABLE_ROUTE_MESSAGE);
       }

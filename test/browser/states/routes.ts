@@ -80,7 +80,7 @@ export const states: PreviewStates = {
   async 'import-progress'(preview) {
     await openFilledList(preview);
     await preview.evaluate(({ stores }) => {
-      const status = { phase: 'running', fileName: 'haute-route.gpx', progress: 0.42 } as const;
+      const status = { phase: 'running', fileName: 'haute-route.gpx', percent: 42 } as const;
       stores.routeImport.setState({ status });
     });
     await preview.waitForText('Importing');
@@ -90,6 +90,7 @@ export const states: PreviewStates = {
     await preview.controls.setConditions({ isDiskFull: true });
     const text = formatTrackGpx('Ridge', createLine({ lengthM: 1000, pointCount: 2 }));
     await importFile(preview, `${LONG_NAME}.gpx`, text);
+    await preview.controls.setConditions({ isDiskFull: false });
   },
   async summary(preview) {
     await openFilledList(preview);

@@ -5,8 +5,8 @@ import { unescapeXmlText } from './escaping';
 import { FragmentBuilder, type XmlFragment, type XmlStructure } from './fragmentBuilder';
 import { assertDocumentComplete, scanMarkup } from './scanMarkup';
 
-/** About 5 ms of work on Hermes. */
-const TAGS_PER_FRAGMENT = 800;
+/** About 5 ms of work without a JIT compiler. */
+const TAGS_PER_FRAGMENT = 500;
 
 export type XmlAttributes = Partial<Record<string, string>>;
 
@@ -23,8 +23,9 @@ const parser = new XMLParser({
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  // Values are converted later, and only where they are needed.
-  parseTagValue: false,
+  // Returning undefined keeps the raw text. Values are converted later, where they are needed.
+  tagValueProcessor: () => undefined,
+  attributeValueProcessor: () => undefined,
   processEntities: false,
   jPath: false,
 });
