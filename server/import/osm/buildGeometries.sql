@@ -58,7 +58,7 @@ SELECT 'r', relation.id, relation.tags, member.geom
 FROM osm_relation_elements relation,
 LATERAL (
   SELECT CASE relation.tags ->> 'type'
-    WHEN 'multipolygon' THEN ST_BuildArea(ST_Node(ST_Collect(way.geom)))
+    WHEN 'multipolygon' THEN ST_BuildArea(ST_UnaryUnion(ST_Collect(way.geom)))
     ELSE ST_LineMerge(ST_Collect(way.geom))
   END AS geom
   FROM osm_ways way

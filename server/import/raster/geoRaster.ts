@@ -1,3 +1,5 @@
+import { stat } from 'node:fs/promises';
+
 import { fromFile, type GeoTIFFImage } from 'geotiff';
 import proj4 from 'proj4';
 
@@ -27,6 +29,8 @@ const ETRS89_UTM_CODES = { base: 25_800, first: 25_828, last: 25_838 };
 const WGS84_UTM_NORTH_BASE_CODE = 32_600;
 const RASTER_TYPE_PIXEL_IS_POINT = 2;
 const BBOX_SAMPLES_PER_EDGE = 8;
+/** Up to this decoded size, blocks are decoded once instead of for every tile that reads them. */
+const MAX_CACHED_BYTES = 128e6;
 
 /** ETRS89 is within a meter of WGS 84, so its codes are read as their WGS 84 equivalents. */
 function getWgs84Code(epsgCode: number): number {
@@ -90,6 +94,20 @@ function readGeoreference(image: GeoTIFFImage): Georeference {
   return { width, height, bbox: computeBbox(samples), projectToPixel, projectToLonLat };
 }
 
+/** geotiff reads the missing bytes of a truncated file as zeros, which would be sea level. */
+async function checkCompleteness(image: GeoTIFFImage, fileBytes: number): Promise<void> {
+  const { fileDirectory, isTiled } = image;
+  const offsets = await fileDirectory.loadValue(isTiled ? 'TileOffsets' : 'StripOffsets');
+  const sizes = await fileDirectory.loadValue(isTiled ? 'TileByteCounts' : 'StripByteCounts');
+  const blockEnds = Array.from(
+    offsets ?? [],
+    (offset, index) => Number(offset) + Number(sizes?.[index]),
+  );
+  if (blockEnds.some((end) => end > fileBytes)) {
+    throw new Error(`the file is truncated at ${fileBytes} bytes; download it again`);
+  }
+}
+
 /** Opens the GeoTIFF at `path`, passes its first image to `read`, and closes the file. */
 export async function withGeoRaster<Result>(
   path: string,
@@ -100,7 +118,11 @@ export async function withGeoRaster<Result>(
   });
   try {
     const image = await tiff.getImage();
-    return await read(image, readGeoreference(image));
+    const georeference = readGeoreference(image);
+    await checkCompleteness(image, (await stat(path)).size);
+    tiff.cache =
+      image.getWidth() * image.getHeight() * image.getBytesPerPixel() <= MAX_CACHED_BYTES;
+    return await read(await tiff.getImage(), georeference);
   } finally {
     await tiff.close();
   }
