@@ -40,8 +40,21 @@ body > div[style*='safe-area-inset-top'] {
   padding-bottom: var(--inset-bottom) !important;
 }
 
-/* React Native Web marks text with dir="auto". As on a phone, icons keep their size. */
-.large-text #root [dir='auto']:not(input, textarea, [style*='material-community']) {
+/*
+ * React Native Web marks text with dir="auto" and ignores maxFontSizeMultiplier. As on a phone,
+ * icons, tab labels, figures and screen titles keep their size.
+ */
+.large-text
+  #root
+  [dir='auto']:not(
+    input,
+    textarea,
+    [style*='material-community'],
+    [role='tab'] *,
+    [style*='font-size: 28px'],
+    [style*='font-size: 36px'],
+    [style*='font-size: 64px']
+  ) {
   zoom: 1.3;
 }
 

@@ -27,7 +27,7 @@ export function AppText({
   return (
     <PaperText
       variant={variant}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isFigure || variant === 'screenTitle' ? 1 : MAX_FONT_SCALE}
       style={[
         isAccent && styles.accent,
         isCentered && styles.centered,

@@ -22,7 +22,11 @@ export function QuantityText({
       {value}
       {unit !== '' && (
         // An undefined lineHeight inherits the number's; iOS would clip the number to a smaller one.
-        <AppText isAccent={isAccent} style={{ lineHeight: undefined }}>{`\u00A0${unit}`}</AppText>
+        <AppText
+          isAccent={isAccent}
+          maxFontSizeMultiplier={1}
+          style={{ lineHeight: undefined }}
+        >{`\u00A0${unit}`}</AppText>
       )}
     </AppText>
   );

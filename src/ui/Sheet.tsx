@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { SlideInDown } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { commonStyles } from './commonStyles';
 import { IconButton } from './IconButton';
 import { useBackButton } from './useBackButton';
+import { useMeasuredHeight } from './useMeasuredHeight';
 
 const SWIPE_DISTANCE = 24;
 const SLIDE_DURATION_MS = 220;
@@ -44,6 +45,9 @@ export function Sheet({
   footer,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [viewportHeight, onViewportLayout] = useMeasuredHeight();
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = viewportHeight !== null && contentHeight > viewportHeight + 1;
   useBackButton(onClose);
 
   const swipeGesture = Gesture.Pan()
@@ -80,6 +84,8 @@ export function Sheet({
       ) : (
         <ScrollView
           style={styles.scroll}
+          onLayout={onViewportLayout}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={styles.content}
           alwaysBounceVertical={false}
           indicatorStyle="white"
@@ -89,6 +95,7 @@ export function Sheet({
           {children}
         </ScrollView>
       )}
+      {isScrollable && <View style={styles.scrollEdge} />}
       {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </Animated.View>
   );
@@ -119,6 +126,8 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingVertical: spacing.xs },
   scroll: { flexGrow: 0, flexShrink: 1 },
+  // Shows that the content continues. The negative margin keeps it from changing the layout.
+  scrollEdge: { height: 1, marginTop: -1, backgroundColor: colors.outline },
   content: { paddingHorizontal: spacing.lg, gap: spacing.sm },
   footer: { paddingTop: spacing.md },
 });

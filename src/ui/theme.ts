@@ -6,7 +6,10 @@ import { fontFamilies } from './fonts';
 
 type TypeStyle = MD3Theme['fonts']['bodyLarge'];
 
-/** Text starts at 20 pt, so the system text size is followed up to 130% (26 pt). */
+/**
+ * Text starts at 20 pt, so the system text size is followed up to 130% (26 pt). Figures and screen
+ * titles are larger than that already, and keep their size.
+ */
 export const MAX_FONT_SCALE = 1.3;
 
 function createTypeStyle(fontFamily: string, fontSize: number, lineHeight: number): TypeStyle {

@@ -41,19 +41,24 @@ function joinLines(lines: Position[][]): Position[][] {
   return joinedLines;
 }
 
-/** Each feature has a `part`: `whole`, `chunk` (with `chunkIndex`), `start` or `end`. */
+/** Each feature has a `part`: `whole`, or `chunk` with a `chunkIndex`. */
 export function buildRouteFeatures(profile: RouteProfile): FeatureCollection {
   const chunkLengthM = getChunkLengthM(profile);
   const chunks = range(0, profile.lengthM, chunkLengthM).map((fromM) =>
     sliceCoordinates(profile, fromM, fromM + chunkLengthM),
   );
-  const start = getPositionAt(profile, 0);
-  const end = getPositionAt(profile, profile.lengthM);
-  const isLoop = profile.lengthM > 0 && computeDistanceM(start, end) < LOOP_GAP_M;
-
   return toFeatureCollection([
     toLinesFeature(joinLines(chunks.flat()), { part: 'whole' }),
     ...chunks.map((lines, chunkIndex) => toLinesFeature(lines, { part: 'chunk', chunkIndex })),
+  ]);
+}
+
+/** Each feature has a `part`: `start` or `end`. A single point is drawn as the end. */
+export function buildEndpointFeatures(profile: RouteProfile): FeatureCollection {
+  const start = getPositionAt(profile, 0);
+  const end = getPositionAt(profile, profile.lengthM);
+  const isLoop = profile.lengthM > 0 && computeDistanceM(start, end) < LOOP_GAP_M;
+  return toFeatureCollection([
     toPointFeature(start, { part: 'start' }),
     ...(isLoop ? [] : [toPointFeature(end, { part: 'end' })]),
   ]);

@@ -74,25 +74,28 @@ export function buildRouteLayers(chunkRange: ChunkRange | null): OverlayLayer[] 
         'icon-padding': 24,
       },
     },
-    {
-      id: 'route-start',
-      type: 'circle',
-      filter: matchPart('start'),
-      paint: {
-        'circle-radius': 8,
-        'circle-color': colors.text,
-        'circle-stroke-width': 3,
-        'circle-stroke-color': colors.background,
-      },
-    },
-    {
-      id: 'route-end',
-      type: 'symbol',
-      filter: matchPart('end'),
-      layout: buildImageLayout('route-end'),
-    },
   ];
 }
+
+export const ENDPOINT_LAYERS: OverlayLayer[] = [
+  {
+    id: 'route-start',
+    type: 'circle',
+    filter: matchPart('start'),
+    paint: {
+      'circle-radius': 8,
+      'circle-color': colors.text,
+      'circle-stroke-width': 3,
+      'circle-stroke-color': colors.background,
+    },
+  },
+  {
+    id: 'route-end',
+    type: 'symbol',
+    filter: matchPart('end'),
+    layout: buildImageLayout('route-end'),
+  },
+];
 
 export const PARTIAL_CHUNK_LAYERS = [
   buildLineLayer('route-partial-chunks', colors.accent, sizes.routeLineWidth),

@@ -11,6 +11,9 @@ import { MapRail, RAIL_STEP } from './MapRail';
 
 const CAMERA_MARGIN = 28;
 const MIN_CAMERA_HEIGHT = 120;
+const SCALE_BAR_HEIGHT = 36;
+/** Assumed until the first layout, so that every control is rendered. */
+const MAX_AREA_HEIGHT = 1000;
 
 /** The edges of the map that other views cover; `null` until they have been measured. */
 export const MapPaddingContext = createContext<MapPadding | null>({
@@ -52,21 +55,26 @@ export function MapLayout({
   const [areaHeight, onAreaLayout] = useMeasuredHeight();
   const [topLeftHeight, onTopLeftLayout] = useMeasuredHeight();
 
-  const hasRail = rail.length > 0;
+  // A rail of four buttons folds into two columns when the area is short.
+  const minRowCount = rail.length === 3 ? 3 : 2;
+  const minAreaHeight = Math.max(minRowCount * RAIL_STEP, (topLeftHeight ?? 0) + spacing.sm);
+  const rowCount = Math.max(Math.floor((areaHeight ?? MAX_AREA_HEIGHT) / RAIL_STEP), minRowCount);
+  const railWidth = Math.ceil(rail.length / rowCount) * RAIL_STEP;
+  const hasRoomAtLeft = (topLeftHeight ?? 0) + RAIL_STEP <= (areaHeight ?? MAX_AREA_HEIGHT);
+
   const padding = useMemo(() => {
     if (screenHeight === null || headerHeight === null || areaHeight === null) return null;
+    // The controls in the corners are avoided only as far as that leaves the camera enough height.
     const spareHeight = Math.max(areaHeight - CAMERA_MARGIN - MIN_CAMERA_HEIGHT, 0);
+    const top = Math.min(spareHeight, sizes.touchTarget + CAMERA_MARGIN);
+    const bottom = CAMERA_MARGIN + Math.min(spareHeight - top, SCALE_BAR_HEIGHT);
     return {
-      top: headerHeight + Math.min(spareHeight, sizes.touchTarget + CAMERA_MARGIN),
-      right: CAMERA_MARGIN + (hasRail ? RAIL_STEP : 0),
-      bottom: screenHeight - headerHeight - areaHeight + CAMERA_MARGIN,
+      top: headerHeight + top,
+      right: CAMERA_MARGIN + railWidth,
+      bottom: screenHeight - headerHeight - areaHeight + bottom,
       left: CAMERA_MARGIN,
     };
-  }, [screenHeight, headerHeight, areaHeight, hasRail]);
-
-  const rowCount = Math.floor((areaHeight ?? Infinity) / RAIL_STEP);
-  const minAreaHeight = Math.max(2 * RAIL_STEP, (topLeftHeight ?? 0) + spacing.sm);
-  const hasRoomAtLeft = (topLeftHeight ?? 0) + RAIL_STEP <= (areaHeight ?? Infinity);
+  }, [screenHeight, headerHeight, areaHeight, railWidth]);
 
   return (
     <View style={styles.screen} onLayout={onScreenLayout}>
@@ -85,7 +93,7 @@ export function MapLayout({
           {hasRoomAtLeft && bottomLeft}
         </View>
         <View style={styles.column}>
-          <MapRail buttons={rail} rowCount={rowCount} />
+          <MapRail buttons={rail} rowCount={rail.length > rowCount ? minRowCount : rail.length} />
           {rail.length < rowCount && bottomRight}
         </View>
       </View>

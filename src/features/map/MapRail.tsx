@@ -8,20 +8,20 @@ export const RAIL_STEP = sizes.touchTarget + spacing.sm;
 
 interface MapRailProps {
   buttons: ReactElement[];
-  /** The number of buttons that fit in one column. The others go in a second one, to its left. */
+  /** Buttons beyond this count continue in a column to the left. */
   rowCount: number;
 }
 
-export function MapRail({ buttons, rowCount }: MapRailProps): ReactElement {
-  return (
-    <View style={styles.rail}>
-      <View style={styles.column}>{buttons.slice(0, rowCount)}</View>
-      {buttons.length > rowCount && <View style={styles.column}>{buttons.slice(rowCount)}</View>}
-    </View>
-  );
+/** The buttons share one parent, so a change of `rowCount` keeps their state and open sheets. */
+export function MapRail({ buttons, rowCount }: MapRailProps): ReactElement | null {
+  if (buttons.length === 0) return null;
+  const size = {
+    width: Math.ceil(buttons.length / rowCount) * RAIL_STEP - spacing.sm,
+    height: rowCount * RAIL_STEP - spacing.sm,
+  };
+  return <View style={[styles.rail, size]}>{buttons}</View>;
 }
 
 const styles = StyleSheet.create({
-  rail: { ...commonStyles.passThrough, flexDirection: 'row-reverse', gap: spacing.sm },
-  column: { ...commonStyles.passThrough, gap: spacing.sm },
+  rail: { ...commonStyles.passThrough, flexWrap: 'wrap-reverse', gap: spacing.sm },
 });

@@ -1,11 +1,12 @@
 import { memo, useMemo, type ReactElement } from 'react';
 
 import {
+  buildEndpointFeatures,
   buildPartialChunkFeatures,
   buildRouteFeatures,
   getChunkIndex,
 } from '@core/map/routeFeatures';
-import { buildRouteLayers, PARTIAL_CHUNK_LAYERS } from '@core/map/routeLayers';
+import { buildRouteLayers, ENDPOINT_LAYERS, PARTIAL_CHUNK_LAYERS } from '@core/map/routeLayers';
 import type { RouteShape } from '@core/models/route';
 import { getRouteProfile } from '@core/route/profile';
 import { useServices } from '@services/ServicesContext';
@@ -32,6 +33,7 @@ export const RouteOverlay = memo(function RouteOverlay({
   const endIndex = getChunkIndex(profile, endM);
 
   const features = useMemo(() => buildRouteFeatures(profile), [profile]);
+  const endpoints = useMemo(() => buildEndpointFeatures(profile), [profile]);
   const layers = useMemo(
     () => buildRouteLayers(progressIndex === null ? null : { progressIndex, endIndex }),
     [progressIndex, endIndex],
@@ -49,6 +51,12 @@ export const RouteOverlay = memo(function RouteOverlay({
         anchor="lineDetail"
         data={partialChunks}
         layers={PARTIAL_CHUNK_LAYERS}
+      />
+      <MapOverlay
+        id="route-endpoints"
+        anchor="lineDetail"
+        data={endpoints}
+        layers={ENDPOINT_LAYERS}
       />
     </>
   );

@@ -23,7 +23,7 @@ function RouteFigures({ route }: { route: Route }): ReactElement {
   const stats = computeGeometryStats(route);
   const figures = [
     formatDistanceText(stats.distanceM),
-    `↑\u00A0${stats.ascentM === null ? 'unknown' : formatLengthText(stats.ascentM)}`,
+    `↑${stats.ascentM === null ? '\u00A0unknown' : formatLengthText(stats.ascentM)}`,
     formatDuration(computeEstimateS(stats, baseSpeedKmh)),
   ];
   return (
@@ -65,7 +65,7 @@ export function RouteSheet({ route }: { route: Route }): ReactElement {
       titleAction={
         isLine && (
           <IconButton
-            icon="chart-areaspline-variant"
+            icon="chart-line"
             label="Show profile and times"
             isPlain
             onPress={() => openSheet({ kind: 'point', alongM: getRouteProfile(route).lengthM })}

@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   header: { ...commonStyles.spreadRow, alignItems: 'flex-end', columnGap: spacing.sm },
   headline: { flexGrow: 1, maxWidth: '100%', paddingTop: spacing.sm, borderRadius: radii.field },
   arrived: { paddingVertical: spacing.md },
-  end: { alignItems: 'flex-end', paddingBottom: spacing.xs },
+  end: { alignItems: 'flex-end', marginLeft: 'auto', paddingBottom: spacing.xs },
 });

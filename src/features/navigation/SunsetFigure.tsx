@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinQuantity } from '@core/format/quantities';
+import { joinQuantity, type Quantity } from '@core/format/quantities';
 import { describeMissingSunset } from '@core/sunset/text';
 import { colors, radii, spacing } from '@core/tokens';
 import { useFormatters } from '@features/common/useFormatters';
@@ -14,6 +14,25 @@ import { QuantityText } from '@ui/QuantityText';
 import { Touchable } from '@ui/Touchable';
 
 import { useNavigationStatus } from './useNavigationStatus';
+
+const SUNSET_ICON = <Icon name="weather-sunset-down" size={26} color={colors.accent} />;
+
+function SunsetTime({ time }: { time: Quantity }): ReactElement {
+  // With AM or PM the time is too wide to have the icon beside it on a narrow phone.
+  const hasPeriod = time.unit !== '';
+  return (
+    <>
+      <View style={styles.line}>
+        {!hasPeriod && SUNSET_ICON}
+        <QuantityText quantity={time} />
+      </View>
+      <View style={styles.line}>
+        {hasPeriod && SUNSET_ICON}
+        <AppText>Sunset</AppText>
+      </View>
+    </>
+  );
+}
 
 /** The sunset time, or the text for polar day and night. It opens the Daylight sheet. */
 export function SunsetFigure(): ReactElement {
@@ -31,16 +50,13 @@ export function SunsetFigure(): ReactElement {
       onPress={() => openSheet({ kind: 'daylight' })}
       style={styles.figure}
     >
-      <View style={commonStyles.row}>
-        <Icon name="weather-sunset-down" color={colors.accent} />
-        {missingText === null && <QuantityText quantity={time ?? UNKNOWN_QUANTITY} />}
-      </View>
-      <AppText
-        variant={missingText ? 'label' : 'body'}
-        style={missingText !== null && styles.missingText}
-      >
-        {missingText ?? 'Sunset'}
-      </AppText>
+      {missingText === null ? (
+        <SunsetTime time={time ?? UNKNOWN_QUANTITY} />
+      ) : (
+        <AppText variant="label" isAccent style={styles.missingText}>
+          {missingText}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -48,10 +64,12 @@ export function SunsetFigure(): ReactElement {
 const styles = StyleSheet.create({
   figure: {
     alignItems: 'flex-end',
+    justifyContent: 'flex-end',
     marginLeft: 'auto',
     paddingBottom: spacing.xs,
     borderRadius: radii.field,
   },
-  // Wraps after the second word, at the largest text size too.
-  missingText: { width: 124, textAlign: 'right' },
+  line: { ...commonStyles.row, gap: 6 },
+  // Wraps after the second word.
+  missingText: { maxWidth: 104, textAlign: 'right' },
 });

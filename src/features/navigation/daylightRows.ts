@@ -19,7 +19,7 @@ function describeWayBack(
 ): string {
   const parts = [formatDistanceText(distanceM)];
   if (ascentM !== null && descentM !== null) {
-    parts.push(`↑\u00A0${formatLengthText(ascentM)}`, `↓\u00A0${formatLengthText(descentM)}`);
+    parts.push(`↑${formatLengthText(ascentM)}`, `↓${formatLengthText(descentM)}`);
   }
   return parts.join(' · ');
 }

@@ -33,7 +33,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <View style={[commonStyles.centered, styles.pill, isActive && styles.activePill]}>
               <Icon name={icon} color={isActive ? colors.onAccent : colors.text} />
             </View>
-            <AppText variant={isActive ? 'label' : 'body'} isAccent={isActive}>
+            <AppText
+              variant={isActive ? 'label' : 'body'}
+              isAccent={isActive}
+              maxFontSizeMultiplier={1}
+            >
               {label}
             </AppText>
           </Touchable>
@@ -50,10 +54,8 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  // A label wider than minWidth, at a large text size, takes space from the other tabs.
   tab: {
-    flexGrow: 1,
-    minWidth: '22.5%',
+    flex: 1,
     alignItems: 'center',
     paddingTop: spacing.sm,
     paddingBottom: 2,
