@@ -83,7 +83,7 @@ export class PreviewDriver {
       bundleResponse,
       this.page.goto(url.href, { timeout: LOAD_TIMEOUT_MS }),
     ]);
-    if (!response.ok()) {
+    if (response.status() >= 400) {
       const reply = await this.page.request.get(response.url());
       throw new Error(`The bundle cannot be built: ${await reply.text()}`);
     }

@@ -17,7 +17,7 @@ export interface PreviewStack {
 
 async function exportPreview(outputDirectory: string): Promise<void> {
   const expo = spawnExpo(
-    ['export', 'dev/preview', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    ['export', '--no-minify', '--output-dir', outputDirectory, 'dev/preview'],
     { NODE_ENV: 'production' },
     ['ignore', 'ignore', 'inherit'],
   );
