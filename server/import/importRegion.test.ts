@@ -214,8 +214,8 @@ describe('importRegion', () => {
       it('lists each region once', async () => {
         const manifest = await readManifest(environment.releaseDirectory);
         assert.deepEqual(manifest?.regions, [
-          { name: 'east', bbox: EAST_BBOX },
-          { name: 'west', bbox },
+          { name: 'East', bbox: EAST_BBOX },
+          { name: 'West', bbox },
         ]);
       });
 

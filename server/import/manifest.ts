@@ -18,6 +18,11 @@ const MANIFEST_FILE_NAME = 'manifest.json';
 const SIZE_GRID_ZOOM = 13;
 const OPENSTREETMAP_CREDIT = '© OpenStreetMap contributors, ODbL';
 
+/** The name that hikers see: `north-tyrol` becomes `North Tyrol`. */
+export function formatRegionTitle(regionName: string): string {
+  return regionName.replaceAll('-', ' ').replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+}
+
 /** Resolves to `null` before the first import. */
 export async function readManifest(releaseDirectory: string): Promise<Manifest | null> {
   const manifestPath = path.join(releaseDirectory, MANIFEST_FILE_NAME);
@@ -68,7 +73,7 @@ export const manifestStep: ImportStep = {
     const topoCoverage = regions.map(({ bbox }) => bbox);
     const satelliteCoverage = listImageryRegions(releaseDirectory, regions).map(({ bbox }) => bbox);
     const manifest: Manifest = {
-      regions: regions.map(({ name, bbox }) => ({ name, bbox })),
+      regions: regions.map(({ name, bbox }) => ({ name: formatRegionTitle(name), bbox })),
       tileSets: {
         topo: await describeTileSet(releaseDirectory, 'topo', topoCoverage),
         satellite: await describeTileSet(releaseDirectory, 'satellite', satelliteCoverage),

@@ -1,3 +1,5 @@
+import { MAP_FONT_STACK } from '@core/map/style/resources';
+
 import type { ImportStep } from '../importStep';
 import { writeGlyphs } from './writeGlyphs';
 import { writeSprites } from './writeSprites';
@@ -7,6 +9,6 @@ export const styleResourceStep: ImportStep = {
   async run({ releaseDirectory }) {
     await writeGlyphs(releaseDirectory);
     await writeSprites(releaseDirectory);
-    return 'done';
+    return `font stack ${MAP_FONT_STACK}, icons at 1x and 2x`;
   },
 };

@@ -7,7 +7,7 @@ import { TILE_ZOOM_RANGES } from '@core/map/style/tileSchema';
 import type { Bbox } from '@core/models/geo';
 
 import type { ImportContext, ImportStep } from '../importStep';
-import { readManifest } from '../manifest';
+import { formatRegionTitle, readManifest } from '../manifest';
 import { linkDirectory, writeGzipFile } from '../outputFiles';
 import { formatCount, formatMegabytes } from '../progress';
 import { listRegions, type StoredRegion } from '../regionTable';
@@ -42,10 +42,11 @@ async function encodeTile(client: ClientBase, sql: string, [x, y, zoom]: Tile): 
  */
 async function listChangedBboxes(context: ImportContext, regions: StoredRegion[]): Promise<Bbox[]> {
   const publishedRegions = (await readManifest(context.previousReleaseDirectory))?.regions ?? [];
+  const storedRegions = regions.map(({ name, bbox }) => ({ name: formatRegionTitle(name), bbox }));
   const isChanged = (name: string): boolean =>
-    name === context.region.name ||
-    [regions, publishedRegions].some((list) => list.every((region) => region.name !== name));
-  return [...regions, ...publishedRegions]
+    name === formatRegionTitle(context.region.name) ||
+    [storedRegions, publishedRegions].some((list) => list.every((region) => region.name !== name));
+  return [...storedRegions, ...publishedRegions]
     .filter(({ name }) => isChanged(name))
     .map(({ bbox }) => bbox);
 }

@@ -17,6 +17,7 @@ export type TileSet = z.infer<typeof tileSetSchema>;
 
 /** Served at `/manifest.json`. */
 export const manifestSchema = z.object({
+  /** `name` is shown to hikers. */
   regions: z.array(z.object({ name: z.string(), bbox: bboxSchema })),
   tileSets: z.object({ topo: tileSetSchema, satellite: tileSetSchema }),
   /** Size of the style, glyphs and icons, which every offline pack downloads. */

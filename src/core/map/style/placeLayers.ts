@@ -24,7 +24,7 @@ const IS_VISIBLE_AT_ZOOM: ExpressionSpecification = [
 function buildPinLayer(
   id: string,
   filter: ExpressionSpecification,
-  text: ExpressionSpecification,
+  layout: PlaceLayer['layout'] = {},
 ): PlaceLayer {
   return {
     id,
@@ -35,9 +35,10 @@ function buildPinLayer(
       'symbol-sort-key': RANK,
       'icon-image': ['concat', PIN_ICON_PREFIX, ['coalesce', ['get', 'icon'], ['get', 'kind']]],
       'icon-padding': 4,
-      'text-field': text,
+      'text-field': NAME,
       'text-variable-anchor': ['top', 'bottom'],
       'text-radial-offset': 1.05,
+      ...layout,
     },
     paint: LABEL_PAINT,
   };
@@ -69,16 +70,20 @@ function formatNameAndElevation(units: Units): ExpressionSpecification {
   ];
 }
 
-export const HUT_LAYER = buildPinLayer('place-hut', matchKinds('hut'), NAME);
+/** A hut keeps its pin when there is no room for its name. */
+export const HUT_LAYER = buildPinLayer('place-hut', matchKinds('hut'), { 'text-optional': true });
 
 /** In ascending priority: where two labels collide, MapLibre keeps the one of the later layer. */
 export function buildPlaceLayers(units: Units): PlaceLayer[] {
   return [
     buildTextLayer('place-locality', ['all', matchKinds('other'), ['!', ['has', 'icon']]]),
-    buildPinLayer('place-amenity', ['has', 'icon'], NAME),
+    buildPinLayer('place-amenity', ['has', 'icon']),
     buildTextLayer('place-lake', matchKinds('lake')),
-    buildPinLayer('place-via-ferrata', matchKinds('via_ferrata'), NAME),
-    buildPinLayer('place-summit', matchKinds('peak', 'pass'), formatNameAndElevation(units)),
+    buildPinLayer('place-via-ferrata', matchKinds('via_ferrata')),
+    buildPinLayer('place-summit', matchKinds('peak', 'pass'), {
+      'text-field': formatNameAndElevation(units),
+      'text-variable-anchor': ['bottom', 'top'],
+    }),
     buildTextLayer('place-settlement', matchKinds('settlement')),
     HUT_LAYER,
   ];

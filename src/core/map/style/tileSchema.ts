@@ -1,6 +1,6 @@
 import type { MapStyleName } from '../../models/geo';
 
-/** Both tile sets are 512 points wide, so a map zoom requests tiles of the same zoom. */
+/** A tile of either set is 512 points wide, so a map zoom requests tiles of the same zoom. */
 export const TILE_SIZE = 512;
 
 /** Zoom levels at which tiles exist. MapLibre scales the tiles of `max` for closer views. */
