@@ -22,7 +22,7 @@ export interface ImportOptions extends RunOptions {
   nowMs: number;
 }
 
-export function decodeGpxBytes(bytes: Uint8Array): string {
+function decodeGpxBytes(bytes: Uint8Array): string {
   return legacyHookDecode(bytes, getEncoding(bytes, { defaultEncoding: 'utf-8' }));
 }
 

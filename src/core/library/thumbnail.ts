@@ -6,7 +6,7 @@ import type { RouteShape, RouteSummary } from '../models/route';
 
 export const THUMBNAIL_SIZE = 100;
 /** Keeps a route's record near 1 KB; Android's AsyncStorage holds 6 MB in total. */
-export const MAX_THUMBNAIL_POINT_COUNT = 48;
+const MAX_THUMBNAIL_POINT_COUNT = 48;
 
 const MAX_POLYLINE_COUNT = 12;
 const MAX_SAMPLE_COUNT = 1000;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@core/tokens';
 import { AppText } from '@ui/AppText';
@@ -11,37 +11,27 @@ interface MenuItemProps {
   label: string;
   icon: IconName;
   onPress: () => void;
-  /** Disables the item, and is shown below its label. */
-  disabledReason?: string;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
 }
 
-export function MenuItem({
-  label,
-  icon,
-  onPress,
-  disabledReason,
-  isBusy = false,
-}: MenuItemProps): ReactElement {
-  const isDisabled = disabledReason !== undefined;
+export function MenuItem({ label, icon, onPress, isBusy = false }: MenuItemProps): ReactElement {
   return (
     <Touchable
-      aria-label={isDisabled ? `${label}. ${disabledReason}` : label}
+      aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isBusy}
       onPress={onPress}
       style={styles.item}
     >
       {isBusy ? (
         <ActivityIndicator color={colors.accent} style={styles.spinner} aria-hidden />
       ) : (
-        <Icon name={icon} color={isDisabled ? colors.outline : colors.accent} />
+        <Icon name={icon} color={colors.accent} />
       )}
-      <View style={commonStyles.fill}>
-        <AppText variant="rowTitle">{label}</AppText>
-        {isDisabled && <AppText>{disabledReason}</AppText>}
-      </View>
+      <AppText variant="rowTitle" style={commonStyles.shrink}>
+        {label}
+      </AppText>
     </Touchable>
   );
 }
