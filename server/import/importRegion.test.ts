@@ -63,7 +63,9 @@ const EAST_FILES: RegionFiles = {
 };
 
 describe('importRegion', () => {
-  const environment = new TestEnvironment(() => importFiles(environment, 'west', WEST_FILES));
+  const environment: TestEnvironment = new TestEnvironment(() =>
+    importFiles(environment, 'west', WEST_FILES),
+  );
 
   async function readPlaceNames(position: LatLon, zoom?: number): Promise<string[]> {
     const places = await readTileFeatures(environment.releaseDirectory, 'place', position, zoom);

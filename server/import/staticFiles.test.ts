@@ -87,7 +87,7 @@ function decodeCodePoints(glyphFile: Buffer): number[] {
 }
 
 describe('static files of an import', () => {
-  const environment = new TestEnvironment(() =>
+  const environment: TestEnvironment = new TestEnvironment(() =>
     importFiles(environment, 'valley', buildRequiredFiles(BBOX, buildElements())),
   );
   const getPath = (relativePath: string): string =>
