@@ -54,7 +54,8 @@ export function SunsetFigure(): ReactElement {
         <SunsetTime time={time ?? UNKNOWN_QUANTITY} />
       ) : (
         <AppText variant="label" isAccent style={styles.missingText}>
-          {missingText}
+          {/* The last word goes on a second line, which leaves the width to the arrival time. */}
+          {missingText.replace(/ (?=\S+$)/, '\n')}
         </AppText>
       )}
     </Touchable>
@@ -70,6 +71,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   line: { ...commonStyles.row, gap: 6 },
-  // Wraps after the second word.
-  missingText: { maxWidth: 104, textAlign: 'right' },
+  missingText: { textAlign: 'right' },
 });

@@ -1,0 +1,48 @@
+import { readFileSync } from 'node:fs';
+
+import { DEFAULT_SETTINGS } from '@core/models/settings';
+import { createTestServices } from '@test/fakes/createTestServices';
+
+import { createMapPreferencesRepository } from './mapPreferencesRepository';
+import { createSettingsRepository } from './settingsRepository';
+
+function createStorage(key: string, text: string) {
+  const { storage } = createTestServices();
+  storage.entries.set(key, text);
+  return storage;
+}
+
+test('opens version 1 settings', async () => {
+  const storage = createStorage('settings', readFileSync('test/fixtures/settings-v1.json', 'utf8'));
+
+  const { value } = await createSettingsRepository(storage).load();
+
+  expect(value).toMatchObject({ units: 'imperial', baseSpeedKmh: 3.5, sunsetMarginMin: 90 });
+});
+
+test('opens version 1 map preferences', async () => {
+  const storage = createStorage('map', readFileSync('test/fixtures/map-v1.json', 'utf8'));
+
+  const { value } = await createMapPreferencesRepository(storage).load();
+
+  expect(value).toMatchObject({ styleName: 'satellite', lastCamera: { zoom: 13.2 } });
+});
+
+test.each(['', '{"version":1', 'null', '{"version":2,"data":{}}', '{"version":1,"data":{}}'])(
+  'reports the stored text %j as unreadable',
+  async (text) => {
+    const repository = createSettingsRepository(createStorage('settings', text));
+
+    expect(await repository.load()).toEqual({ value: null, isUnreadable: true });
+  },
+);
+
+test('keeps a copy of unreadable text when it saves over it', async () => {
+  const storage = createStorage('settings', '{"version":2}');
+  const repository = createSettingsRepository(storage);
+  await repository.load();
+
+  await repository.save(DEFAULT_SETTINGS);
+
+  expect(await storage.getItem('unreadable/settings')).toBe('{"version":2}');
+});
