@@ -3,13 +3,15 @@ import Flatbush from 'flatbush';
 import { buildTopology } from './buildTopology';
 import { findComponents } from './components';
 import { getForwardArc, type RoutingGraph, type Topology } from './graph';
+import { computeLandmarkCosts } from './landmarks';
 import { computeSpanCost, getArcSpan } from './span';
 import { levelStructures } from './structureElevations';
+import { forEachIndex } from './timeSlices';
 import type { WayTable } from './wayTable';
 
-function buildEdgeIndex(topology: Topology): Flatbush {
+async function buildEdgeIndex(topology: Topology): Promise<Flatbush> {
   const index = new Flatbush(topology.edgeProfiles.length);
-  topology.edgeProfiles.forEach((_, edge) => {
+  await forEachIndex(topology.edgeProfiles.length, (edge) => {
     const { from, to } = getArcSpan(topology, getForwardArc(edge));
     let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
     for (let point = from; point <= to; point++) {
@@ -24,16 +26,23 @@ function buildEdgeIndex(topology: Topology): Flatbush {
   return index;
 }
 
+async function computeArcCosts(topology: Topology): Promise<Float64Array> {
+  const arcCosts = new Float64Array(topology.arcStartPoints.length);
+  await forEachIndex(arcCosts.length, (arc) => {
+    arcCosts[arc] = computeSpanCost(topology, getArcSpan(topology, arc));
+  });
+  return arcCosts;
+}
+
 /** `ways` must hold at least one way. The graph takes over its point arrays. */
-export function buildGraph(ways: WayTable): RoutingGraph {
-  const topology = buildTopology(ways);
+export async function buildGraph(ways: WayTable): Promise<RoutingGraph> {
+  const topology = await buildTopology(ways);
   levelStructures(topology);
-  return {
+  const graph = {
     ...topology,
-    ...findComponents(topology),
-    arcCosts: new Float64Array(topology.arcStartPoints.length).map((_, arc) =>
-      computeSpanCost(topology, getArcSpan(topology, arc)),
-    ),
-    edgeIndex: buildEdgeIndex(topology),
+    ...(await findComponents(topology)),
+    arcCosts: await computeArcCosts(topology),
+    edgeIndex: await buildEdgeIndex(topology),
   };
+  return { ...graph, landmarkCosts: await computeLandmarkCosts(graph) };
 }

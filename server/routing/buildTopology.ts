@@ -3,20 +3,27 @@ import { bisectLeft } from 'd3-array';
 import { computeDistanceM } from '@core/geo/distance';
 
 import type { Topology } from './graph';
+import { forEachIndex } from './timeSlices';
 import type { WayProfile } from './wayProfile';
 import { BARRIER_NODE_ID, INSERTED_NODE_ID, type WayTable } from './wayTable';
 
 /** Returns the sorted ids of the nodes that occur more than once. */
 function findJunctionNodeIds(nodeIds: Float64Array): Float64Array {
-  return nodeIds
-    .filter((id) => id !== INSERTED_NODE_ID && id !== BARRIER_NODE_ID)
-    .sort()
-    .filter((id, index, sortedIds) => id === sortedIds[index + 1] && id !== sortedIds[index - 1]);
+  const sortedIds = nodeIds.slice().sort();
+  const junctionIds: number[] = [];
+  for (let index = 1; index < sortedIds.length; index++) {
+    const id = sortedIds[index]!;
+    if (id === sortedIds[index - 1] && id !== sortedIds[index + 1]) junctionIds.push(id);
+  }
+  return new Float64Array(
+    junctionIds.filter((id) => id !== INSERTED_NODE_ID && id !== BARRIER_NODE_ID),
+  );
 }
 
-function computeSegmentLengthsM({ lats, lons, pointOffsets, profiles }: WayTable): Float32Array {
+async function computeSegmentLengthsM(ways: WayTable): Promise<Float32Array> {
+  const { lats, lons, pointOffsets } = ways;
   const lengthsM = new Float32Array(lats.length);
-  profiles.forEach((_, way) => {
+  await forEachIndex(ways.profiles.length, (way) => {
     for (let point = pointOffsets[way]!; point < pointOffsets[way + 1]! - 1; point++) {
       lengthsM[point] = computeDistanceM(
         { lat: lats[point]!, lon: lons[point]! },
@@ -46,7 +53,7 @@ function buildAdjacency(
 }
 
 /** Splits the ways into edges at junctions and barriers. */
-export function buildTopology(ways: WayTable): Topology {
+export async function buildTopology(ways: WayTable): Promise<Topology> {
   const { nodeIds, pointOffsets } = ways;
   const junctionNodeIds = findJunctionNodeIds(nodeIds);
   let vertexCount = junctionNodeIds.length;
@@ -65,13 +72,13 @@ export function buildTopology(ways: WayTable): Topology {
     arcStartVertices.push(findJunctionVertex(startPoint) ?? vertexCount++);
   }
 
-  ways.profiles.forEach((profile, way) => {
+  await forEachIndex(ways.profiles.length, (way) => {
     const lastPoint = pointOffsets[way + 1]! - 1;
     let edgeStartPoint = pointOffsets[way]!;
     for (let point = edgeStartPoint + 1; point <= lastPoint; point++) {
       const isBarrier = nodeIds[point] === BARRIER_NODE_ID;
       if (point === lastPoint || isBarrier || findJunctionVertex(point) !== null) {
-        edgeProfiles.push(profile);
+        edgeProfiles.push(ways.profiles[way]!);
         addArc(edgeStartPoint);
         addArc(point);
         edgeStartPoint = point;
@@ -83,10 +90,10 @@ export function buildTopology(ways: WayTable): Topology {
     lats: ways.lats,
     lons: ways.lons,
     elevationsM: ways.elevationsM,
-    segmentLengthsM: computeSegmentLengthsM(ways),
+    segmentLengthsM: await computeSegmentLengthsM(ways),
     edgeProfiles,
-    arcStartPoints: Uint32Array.from(arcStartPoints),
-    arcStartVertices: Uint32Array.from(arcStartVertices),
+    arcStartPoints: new Uint32Array(arcStartPoints),
+    arcStartVertices: new Uint32Array(arcStartVertices),
     ...buildAdjacency(arcStartVertices, vertexCount),
   };
 }

@@ -1,59 +1,59 @@
 import {
   getArcEdge,
-  getArcEndVertex,
-  getForwardArc,
   getOutgoingArcs,
+  getVertexCount,
   isViaFerrata,
   type Components,
   type Topology,
 } from './graph';
+import { forEachIndex } from './timeSlices';
 
-const UNLABELED = -1;
-
-function forEachAdjacentEdge(
+function listVertexEdges(
   topology: Topology,
-  edge: number,
-  visit: (adjacentEdge: number) => void,
-): void {
-  const arc = getForwardArc(edge);
-  for (const vertex of [topology.arcStartVertices[arc]!, getArcEndVertex(topology, arc)]) {
-    for (const outgoingArc of getOutgoingArcs(topology, vertex)) visit(getArcEdge(outgoingArc));
+  vertex: number,
+): Record<'walkable' | 'viaFerrata', number[]> {
+  const edges = { walkable: [] as number[], viaFerrata: [] as number[] };
+  for (const arc of getOutgoingArcs(topology, vertex)) {
+    const edge = getArcEdge(arc);
+    edges[isViaFerrata(topology, edge) ? 'viaFerrata' : 'walkable'].push(edge);
   }
+  return edges;
 }
 
-/** Labels the connected components, ignoring one-way restrictions. */
-export function findComponents(topology: Topology): Components {
+/** Labels the connected components by union-find, ignoring one-way restrictions. */
+export async function findComponents(topology: Topology): Promise<Components> {
   const edgeCount = topology.edgeProfiles.length;
-  const edgeComponents = new Int32Array(edgeCount).fill(UNLABELED);
-  const componentEdgeCounts: number[] = [];
-
-  for (let seedEdge = 0; seedEdge < edgeCount; seedEdge++) {
-    if (edgeComponents[seedEdge] !== UNLABELED) continue;
-    const component = componentEdgeCounts.length;
-    const isSeedViaFerrata = isViaFerrata(topology, seedEdge);
-    const memberEdges = [seedEdge];
-    edgeComponents[seedEdge] = component;
-    // Breadth-first search: the iterator also visits the edges that the loop appends.
-    for (const edge of memberEdges) {
-      forEachAdjacentEdge(topology, edge, (adjacentEdge) => {
-        if (edgeComponents[adjacentEdge] !== UNLABELED) return;
-        if (isViaFerrata(topology, adjacentEdge) !== isSeedViaFerrata) return;
-        edgeComponents[adjacentEdge] = component;
-        memberEdges.push(adjacentEdge);
-      });
+  const parents = new Uint32Array(edgeCount).map((_, edge) => edge);
+  function findRoot(edge: number): number {
+    while (parents[edge] !== edge) {
+      parents[edge] = parents[parents[edge]!]!;
+      edge = parents[edge]!;
     }
-    componentEdgeCounts.push(memberEdges.length);
+    return edge;
+  }
+  function joinEdges(edges: number[]): void {
+    for (const edge of edges) parents[findRoot(edge)] = findRoot(edges[0]!);
   }
 
-  const viaFerrataNeighbors = new Map<number, Set<number>>();
-  edgeComponents.forEach((component, edge) => {
-    if (!isViaFerrata(topology, edge)) return;
-    const neighbors = viaFerrataNeighbors.get(component) ?? new Set();
-    forEachAdjacentEdge(topology, edge, (adjacentEdge) => {
-      if (!isViaFerrata(topology, adjacentEdge)) neighbors.add(edgeComponents[adjacentEdge]!);
-    });
-    viaFerrataNeighbors.set(component, neighbors);
+  const contacts: [viaFerrataEdge: number, walkableEdge: number][] = [];
+  await forEachIndex(getVertexCount(topology), (vertex) => {
+    const { walkable, viaFerrata } = listVertexEdges(topology, vertex);
+    joinEdges(walkable);
+    joinEdges(viaFerrata);
+    if (viaFerrata[0] !== undefined && walkable[0] !== undefined) {
+      contacts.push([viaFerrata[0], walkable[0]]);
+    }
   });
 
+  const edgeComponents = parents.map((_, edge) => findRoot(edge));
+  const componentEdgeCounts = new Uint32Array(edgeCount);
+  for (const component of edgeComponents) componentEdgeCounts[component]! += 1;
+
+  const viaFerrataNeighbors = new Map<number, Set<number>>();
+  for (const [viaFerrataEdge, walkableEdge] of contacts) {
+    const component = findRoot(viaFerrataEdge);
+    const neighbors = viaFerrataNeighbors.get(component) ?? new Set();
+    viaFerrataNeighbors.set(component, neighbors.add(findRoot(walkableEdge)));
+  }
   return { edgeComponents, componentEdgeCounts, viaFerrataNeighbors };
 }

@@ -4,7 +4,14 @@ import type { WayClass, WayProfile } from './wayProfile';
 
 const BASE_SPEED_KMH = 4;
 
-// No factor may be below 1, or the A* heuristic overestimates.
+/** The rates of the app's planned duration, which is linear in all three. */
+function computeSecondsPerM(quantity: 'distanceM' | 'ascentM' | 'descentM'): number {
+  return computeEstimateS({ distanceM: 0, ascentM: 0, descentM: 0, [quantity]: 1 }, BASE_SPEED_KMH);
+}
+const HORIZONTAL_S_PER_M = computeSecondsPerM('distanceM');
+const ASCENT_S_PER_M = computeSecondsPerM('ascentM');
+const DESCENT_S_PER_M = computeSecondsPerM('descentM');
+
 const CLASS_FACTORS: Record<WayClass, number> = {
   trail: 1,
   track: 1.1,
@@ -18,10 +25,10 @@ const SAC_GRADE_FACTORS: Partial<Record<number, number>> = { 3: 1.15, 4: 4, 5: 8
 const FAINT_TRAIL_FACTOR = 1.5;
 const ROAD_TUNNEL_FACTOR = 4;
 
-/** The app's planned duration of one even slope. `riseM` is negative downhill. */
+/** Returns the time for one even slope. `riseM` is negative downhill. */
 export function computeWalkingTimeS(distanceM: number, riseM: number): number {
-  const terrain = { distanceM, ascentM: Math.max(riseM, 0), descentM: Math.max(-riseM, 0) };
-  return computeEstimateS(terrain, BASE_SPEED_KMH);
+  const verticalS = riseM > 0 ? riseM * ASCENT_S_PER_M : -riseM * DESCENT_S_PER_M;
+  return distanceM * HORIZONTAL_S_PER_M + verticalS;
 }
 
 /** Returns the multiplier from walking time to cost; `Infinity` against a one-way restriction. */

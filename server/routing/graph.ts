@@ -27,9 +27,9 @@ export interface Topology {
 }
 
 export interface Components {
-  /** Connected component of each edge. A via ferrata is a component of its own. */
-  edgeComponents: Int32Array;
-  componentEdgeCounts: number[];
+  /** Connected component of each edge, named by one of its edges. A via ferrata forms its own. */
+  edgeComponents: Uint32Array;
+  componentEdgeCounts: Uint32Array;
   /** For the component of each via ferrata, the other components that it touches. */
   viaFerrataNeighbors: Map<number, Set<number>>;
 }
@@ -39,6 +39,8 @@ export interface RoutingGraph extends Topology, Components {
   arcCosts: Float64Array;
   /** Bounding boxes of the edges, in longitude and latitude. */
   edgeIndex: Flatbush;
+  /** For each vertex, its costs from and to each landmark. See landmarks.ts. */
+  landmarkCosts: Int32Array;
 }
 
 export function getVertexCount(topology: Topology): number {

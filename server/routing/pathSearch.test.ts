@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { before, describe, it } from 'node:test';
 
 import { range, sum } from 'd3-array';
 import fc from 'fast-check';
@@ -43,7 +43,7 @@ describe('path search', () => {
       fc.array(wayArbitrary, { minLength: 10, maxLength: 25 }),
       fc.tuple(waypointArbitrary, waypointArbitrary),
       async (ways, points) => {
-        const graph = buildTestGraph(ways);
+        const graph = await buildTestGraph(ways);
         const waypoints = points.map(toPosition);
         const legs = await new Router(graph)
           .findLegPaths({ waypoints, roundTrip: false })
@@ -63,7 +63,10 @@ describe('path search', () => {
 
   describe('on a trail of 40,000 edges', () => {
     const ways = range(40_000).map((index) => createWay({}, [0, index * 2], [0, index * 2 + 2]));
-    const router = new Router(buildTestGraph(ways));
+    let router: Router;
+    before(async () => {
+      router = new Router(await buildTestGraph(ways));
+    });
     const createRequest = (northM: number) => ({
       waypoints: [toPosition([0, 0]), toPosition([0, northM])],
       roundTrip: false,

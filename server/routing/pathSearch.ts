@@ -2,9 +2,6 @@ import { setImmediate } from 'node:timers/promises';
 
 import FlatQueue from 'flatqueue';
 
-import { createRuler } from '@core/geo/distance';
-
-import { computeWalkingTimeS } from './cost';
 import {
   getArcEndVertex,
   getForwardArc,
@@ -12,7 +9,8 @@ import {
   getVertexCount,
   type RoutingGraph,
 } from './graph';
-import { computeSpanCost, getArcSpan, interpolateAt, type EdgeLocation, type Span } from './span';
+import { createHeuristic } from './landmarks';
+import { computeSpanCost, getArcSpan, type EdgeLocation, type Span } from './span';
 
 /** Bounds the time between two turns of the event loop to a few milliseconds. */
 const VERTICES_PER_TIME_SLICE = 10_000;
@@ -28,23 +26,6 @@ export interface PathQuery {
 export interface Path {
   spans: Span[];
   cost: number;
-}
-
-/** Returns a consistent A* heuristic: the time to walk straight from a point to `end`. */
-function createHeuristic(graph: RoutingGraph, end: EdgeLocation): (point: number) => number {
-  const { lats, lons, elevationsM } = graph;
-  const endLat = interpolateAt(lats, end.position);
-  const endLon = interpolateAt(lons, end.position);
-  const endElevationM = interpolateAt(elevationsM, end.position);
-  // A degree of longitude is shortest on the poleward side of the search area.
-  const ruler = createRuler(Math.min(Math.abs(endLat) + 1, 90));
-  const metersPerLonDegree = 0.999 * ruler.distance([0, 0], [1, 0]);
-  const metersPerLatDegree = 0.999 * ruler.distance([0, 0], [0, 1]);
-  return (point) => {
-    const x = (lons[point]! - endLon) * metersPerLonDegree;
-    const y = (lats[point]! - endLat) * metersPerLatDegree;
-    return computeWalkingTimeS(Math.sqrt(x * x + y * y), endElevationM - elevationsM[point]!);
-  };
 }
 
 function getEdgeArcs({ edge }: EdgeLocation): number[] {
@@ -70,19 +51,20 @@ export class PathSearch {
   /** Resolves to the path of least cost, or to `null` when there is none. */
   async findPath({ start, end, getPenalty, signal }: PathQuery): Promise<Path | null> {
     const { graph, costs, isSettled, queue } = this;
-    const estimateCost = createHeuristic(graph, end);
     const computeCost = (span: Span): number =>
       span.from === span.to ? 0 : computeSpanCost(graph, span) * getPenalty(span);
-    this.reset();
-
-    for (const arc of getEdgeArcs(start)) {
-      const span = { ...getArcSpan(graph, arc), from: start.position };
-      this.relax(getArcEndVertex(graph, arc), ~arc, computeCost(span), estimateCost(span.to));
-    }
     const exits = getEdgeArcs(end).map((arc) => {
       const span = { ...getArcSpan(graph, arc), to: end.position };
       return { vertex: graph.arcStartVertices[arc]!, span, cost: computeCost(span) };
     });
+    const estimateCost = createHeuristic(graph, exits);
+
+    this.reset();
+    for (const arc of getEdgeArcs(start)) {
+      const vertex = getArcEndVertex(graph, arc);
+      const span = { ...getArcSpan(graph, arc), from: start.position };
+      this.relax(vertex, ~arc, computeCost(span), estimateCost(vertex));
+    }
     const directSpan = { edge: start.edge, from: start.position, to: end.position };
     let bestCost = start.edge === end.edge ? computeCost(directSpan) : Infinity;
     let bestExit: (typeof exits)[number] | null = null;
@@ -121,21 +103,28 @@ export class PathSearch {
   private expand(
     vertex: number,
     getPenalty: PathQuery['getPenalty'],
-    estimateCost: (point: number) => number,
+    estimateCost: (vertex: number) => number,
   ): void {
-    const { graph } = this;
-    for (let index = graph.arcOffsets[vertex]!; index < graph.arcOffsets[vertex + 1]!; index++) {
-      const arc = graph.outgoingArcs[index]!;
-      const endVertex = getArcEndVertex(graph, arc);
-      if (this.isSettled[endVertex]) continue;
-      const span = getArcSpan(graph, arc);
-      const cost = this.costs[vertex]! + graph.arcCosts[arc]! * getPenalty(span);
-      this.relax(endVertex, arc, cost, estimateCost(span.to));
+    const { costs } = this;
+    const { arcOffsets, outgoingArcs, arcStartVertices, arcStartPoints, arcCosts } = this.graph;
+    const startCost = costs[vertex]!;
+    // The innermost loop. It inlines the arc helpers, as tsx makes each imported call a getter call.
+    for (let index = arcOffsets[vertex]!; index < arcOffsets[vertex + 1]!; index++) {
+      const arc = outgoingArcs[index]!;
+      const endVertex = arcStartVertices[arc ^ 1]!;
+      if (startCost + arcCosts[arc]! >= costs[endVertex]!) continue;
+      const span = { edge: arc >> 1, from: arcStartPoints[arc]!, to: arcStartPoints[arc ^ 1]! };
+      this.relax(
+        endVertex,
+        arc,
+        startCost + arcCosts[arc]! * getPenalty(span),
+        estimateCost(endVertex),
+      );
     }
   }
 
   private relax(vertex: number, incomingArc: number, cost: number, remainingCost: number): void {
-    if (cost < this.costs[vertex]!) {
+    if (cost < this.costs[vertex]! && !this.isSettled[vertex]) {
       this.costs[vertex] = cost;
       this.incomingArcs[vertex] = incomingArc;
       this.reachedVertices.push(vertex);

@@ -3,7 +3,7 @@ import { group, max, sum } from 'd3-array';
 import { getEdgeProfile, type RoutingGraph } from './graph';
 import type { Path, PathQuery } from './pathSearch';
 import { measureSpan, type Span } from './span';
-import { computeDifficulty } from './summarizeRoute';
+import { computeDifficulty, listSections } from './summarizeRoute';
 
 const MAX_TIME_RATIO = 1.25;
 /** Tried in order. A lower penalty gives a shorter return that repeats more of the outbound path. */
@@ -40,14 +40,14 @@ export async function chooseReturnPath(
     sum(path.spans, (span) => measureSpan(graph, span).timeS);
   const maxSacGrade = max(direct.spans, getSacGrade) ?? 1;
   const maxTimeS = MAX_TIME_RATIO * computeTimeS(direct);
-  const maxDifficulty = computeDifficulty(graph, direct.spans);
+  const maxDifficulty = computeDifficulty(listSections(graph, direct.spans));
 
   for (const repeatPenalty of REPEAT_PENALTIES) {
     const alternative = await findReturnPath((span) =>
       getSacGrade(span) > maxSacGrade ? Infinity : 1 + (repeatPenalty - 1) * getOverlap(span),
     );
     if (alternative === null || computeTimeS(alternative) > maxTimeS) continue;
-    const { alpineM, viaFerrataM } = computeDifficulty(graph, alternative.spans);
+    const { alpineM, viaFerrataM } = computeDifficulty(listSections(graph, alternative.spans));
     if (alpineM <= maxDifficulty.alpineM && viaFerrataM <= maxDifficulty.viaFerrataM) {
       return alternative;
     }

@@ -7,7 +7,7 @@ import type { RouteReply, RouteRequest } from '@core/api/schemas';
 import { computeDistanceM } from '@core/geo/distance';
 
 import { RequestError } from '../requestError';
-import { isViaFerrata, type RoutingGraph } from './graph';
+import type { RoutingGraph } from './graph';
 import { PathSearch, type Path, type PathQuery } from './pathSearch';
 import { chooseReturnPath } from './returnPath';
 import { snapWaypoints } from './snapWaypoints';
@@ -63,7 +63,8 @@ export class Router {
     const { locations, permittedViaFerratas } = snapWaypoints(graph, request.waypoints);
     checkDistanceLimits(request);
     const isExcluded = ({ edge }: Span): boolean =>
-      isViaFerrata(graph, edge) && !permittedViaFerratas.has(graph.edgeComponents[edge]!);
+      graph.edgeProfiles[edge]!.wayClass === 'via_ferrata' &&
+      !permittedViaFerratas.has(graph.edgeComponents[edge]!);
 
     const paths: Path[] = [];
     const legCount = request.roundTrip ? locations.length : locations.length - 1;

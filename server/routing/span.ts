@@ -44,10 +44,3 @@ export function computeSpanCost(topology: Topology, span: Span): number {
   const factor = computeCostFactor(getEdgeProfile(topology, span.edge), span.to > span.from);
   return factor * measureSpan(topology, span).timeS;
 }
-
-/** Reads a column of point values at a fractional point id. */
-export function interpolateAt(values: Float32Array | Float64Array, position: number): number {
-  const point = Math.floor(position);
-  const value = values[point]!;
-  return point === position ? value : value + (position - point) * (values[point + 1]! - value);
-}

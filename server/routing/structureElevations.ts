@@ -68,9 +68,10 @@ function interpolateAnchors(anchors: Anchor[]): number {
 /** Overwrites the terrain elevations of bridges and tunnels with an even grade between their ends. */
 export function levelStructures(topology: Topology): void {
   const { elevationsM, segmentLengthsM, arcStartPoints, arcStartVertices } = topology;
-  const structureEdges = topology.edgeProfiles.flatMap((profile, edge) =>
-    profile.structure === 'none' ? [] : [edge],
-  );
+  const structureEdges: number[] = [];
+  topology.edgeProfiles.forEach((profile, edge) => {
+    if (profile.structure !== 'none') structureEdges.push(edge);
+  });
   const anchorsByVertex = findAnchors(topology, structureEdges);
 
   function getArcStartElevationM(arc: number): number {

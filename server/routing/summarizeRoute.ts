@@ -5,34 +5,36 @@ import type { Difficulty, Surface } from '@core/models/route';
 import { computeGeometryStats } from '@core/route/profile';
 
 import { getEdgeProfile, type RoutingGraph } from './graph';
-import { interpolateAt, measureSpan, type Span } from './span';
+import { measureSpan, type Span } from './span';
 import { ALPINE_SAC_GRADE, type WayProfile } from './wayProfile';
 
 const SURFACE_NAMES = ['paved', 'gravel', 'path', 'unknown'] as const;
 
-function sumLengthM(
-  graph: RoutingGraph,
-  spans: readonly Span[],
-  isIncluded: (profile: WayProfile) => boolean,
-): number {
-  return sum(spans, (span) =>
-    isIncluded(getEdgeProfile(graph, span.edge)) ? measureSpan(graph, span).lengthM : 0,
-  );
+interface Section {
+  profile: WayProfile;
+  lengthM: number;
 }
 
-export function computeDifficulty(graph: RoutingGraph, spans: readonly Span[]): Difficulty {
+export function listSections(graph: RoutingGraph, spans: readonly Span[]): Section[] {
+  return spans.map((span) => ({
+    profile: getEdgeProfile(graph, span.edge),
+    lengthM: measureSpan(graph, span).lengthM,
+  }));
+}
+
+export function computeDifficulty(sections: Section[]): Difficulty {
+  const sumLengthM = (isIncluded: (profile: WayProfile) => boolean): number =>
+    Math.ceil(sum(sections, ({ profile, lengthM }) => (isIncluded(profile) ? lengthM : 0)));
   return {
-    alpineM: Math.ceil(sumLengthM(graph, spans, (way) => way.sacGrade >= ALPINE_SAC_GRADE)),
-    viaFerrataM: Math.ceil(sumLengthM(graph, spans, (way) => way.wayClass === 'via_ferrata')),
+    alpineM: sumLengthM((profile) => profile.sacGrade >= ALPINE_SAC_GRADE),
+    viaFerrataM: sumLengthM((profile) => profile.wayClass === 'via_ferrata'),
   };
 }
 
 /** Rounds to whole percentages that sum to 100, by the largest remainder method. */
-function computeSurface(graph: RoutingGraph, spans: readonly Span[]): Surface {
+function computeSurface(sections: Section[]): Surface {
   const surface: Surface = { paved: 0, gravel: 0, path: 0, unknown: 0 };
-  for (const span of spans) {
-    surface[getEdgeProfile(graph, span.edge).surface] += measureSpan(graph, span).lengthM;
-  }
+  for (const { profile, lengthM } of sections) surface[profile.surface] += lengthM;
   const totalM = sum(Object.values(surface));
   for (const name of SURFACE_NAMES) surface[name] *= 100 / totalM;
 
@@ -44,14 +46,24 @@ function computeSurface(graph: RoutingGraph, spans: readonly Span[]): Surface {
   return surface;
 }
 
+/** Reads a column of point values at a fractional point id. */
+function interpolateAt(values: Float32Array | Float64Array, position: number): number {
+  const point = Math.floor(position);
+  const value = values[point]!;
+  return point === position ? value : value + (position - point) * (values[point + 1]! - value);
+}
+
 function buildGeometry(graph: RoutingGraph, spans: readonly Span[]): RouteReply['geometry'] {
+  const { lats, lons, elevationsM } = graph;
   const geometry: RouteReply['geometry'] = [];
+  let [previousLat, previousLon] = [NaN, NaN];
   function addPoint(position: number): void {
-    const lat = Math.round(interpolateAt(graph.lats, position) * 1e6) / 1e6;
-    const lon = Math.round(interpolateAt(graph.lons, position) * 1e6) / 1e6;
-    const elevationM = Math.round(interpolateAt(graph.elevationsM, position) * 10) / 10;
-    const previous = geometry.at(-1);
-    if (previous?.[0] !== lat || previous[1] !== lon) geometry.push([lat, lon, elevationM]);
+    const lat = Math.round(interpolateAt(lats, position) * 1e6) / 1e6;
+    const lon = Math.round(interpolateAt(lons, position) * 1e6) / 1e6;
+    if (lat === previousLat && lon === previousLon) return;
+    geometry.push([lat, lon, Math.round(interpolateAt(elevationsM, position) * 10) / 10]);
+    previousLat = lat;
+    previousLon = lon;
   }
 
   for (const { from, to } of spans) {
@@ -75,12 +87,13 @@ export function summarizeRoute(graph: RoutingGraph, spans: readonly Span[]): Rou
     geometry,
     segmentStartIndices: [0],
   });
+  const sections = listSections(graph, spans);
   return {
     geometry,
     distanceM,
     ascentM: ascentM ?? 0,
     descentM: descentM ?? 0,
-    surface: computeSurface(graph, spans),
-    difficulty: computeDifficulty(graph, spans),
+    surface: computeSurface(sections),
+    difficulty: computeDifficulty(sections),
   };
 }

@@ -29,7 +29,7 @@ export function createWay(tags: OsmTags, ...points: TestPoint[]): TestWay {
   return { tags: { highway: 'path', ...tags }, points };
 }
 
-export function buildTestGraph(testWays: TestWay[]): RoutingGraph {
+export function buildTestGraph(testWays: TestWay[]): Promise<RoutingGraph> {
   const ways = new WayTable(testWays.flatMap((way) => way.points).length);
   const nodeIds = new Map<string, number>();
   for (const { tags, points } of testWays) {

@@ -10,12 +10,12 @@ export const SHORT_DETOUR: TestPoint = [500, 200];
 /** A way from `WEST` to `EAST` through this point is 89% longer than the straight line. */
 export const LONG_DETOUR: TestPoint = [500, -800];
 
-export function planTestRoute(
+export async function planTestRoute(
   ways: TestWay[],
   waypoints: TestPoint[],
   { roundTrip = false } = {},
 ): Promise<RouteReply> {
-  const router = new Router(buildTestGraph(ways));
+  const router = new Router(await buildTestGraph(ways));
   return router.planRoute({ waypoints: waypoints.map(toPosition), roundTrip });
 }
 
