@@ -1,7 +1,7 @@
 /** Draws the overlay images in assets/map/. Run it with `tsx dev/drawMapImages.ts`. */
 import path from 'node:path';
 
-import { mdiFlagCheckered, mdiWeatherSunsetDown } from '@mdi/js';
+import { mdiBookOpenVariant, mdiFlagCheckered, mdiWeatherSunsetDown } from '@mdi/js';
 import sharp from 'sharp';
 
 import { OVERLAY_IMAGE_SCALE, type OverlayImageName } from '@core/map/overlay';
@@ -29,8 +29,11 @@ const IMAGES: Record<OverlayImageName, { size: number; body: string }> = {
     body: `<path d="M19 11 4 19l3.5-8L4 3z" fill="${accent}" stroke="${background}"
       stroke-width="3.5" stroke-linejoin="round" paint-order="stroke"/>`,
   },
+  'poi-pin': { size: 40, body: drawPin(mdiBookOpenVariant, background, text, text) },
   'route-end': { size: 40, body: drawPin(mdiFlagCheckered, background, accent, accent) },
   'sunset-pin': { size: 40, body: drawPin(mdiWeatherSunsetDown, accent, accent, background) },
+  // The map draws the waypoint's number on it.
+  'waypoint-disc': { size: 40, body: drawPin('', background, accent, accent) },
 };
 
 async function writeImages(): Promise<void> {

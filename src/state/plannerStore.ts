@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { WAYPOINT_COUNT_RANGE } from '@core/api/schemas';
+import type { LatLon } from '@core/models/geo';
 import type { Place } from '@core/models/place';
 import type { RouteSummary } from '@core/models/route';
 import {
@@ -9,6 +10,7 @@ import {
   insertWaypoint,
   isDraftFull,
   moveWaypoint,
+  relocateWaypoint,
   removeWaypoint,
   type Draft,
   type DraftWaypoint,
@@ -48,6 +50,7 @@ export interface PlannerState {
   addWaypoint(waypoint: Omit<DraftWaypoint, 'id'>, role?: WaypointRole): boolean;
   removeWaypoint(id: string): void;
   moveWaypoint(fromIndex: number, toIndex: number): void;
+  relocateWaypoint(id: string, position: LatLon): void;
   setRoundTrip(roundTrip: boolean): void;
   selectPlace(place: Place | null): void;
   /** Resolves to `false` after a failure, and when an edit or `cancelComputation` aborted it. */
@@ -133,6 +136,8 @@ export function createPlannerStore(
 
       moveWaypoint: (fromIndex, toIndex) =>
         applyEdit(moveWaypoint(get().draft, fromIndex, toIndex)),
+
+      relocateWaypoint: (id, position) => applyEdit(relocateWaypoint(get().draft, id, position)),
 
       setRoundTrip: (roundTrip) => applyEdit({ ...get().draft, roundTrip }),
 

@@ -41,7 +41,8 @@ export interface Overlay {
 }
 
 /** Images in assets/map/. */
-export type OverlayImageName = 'heading-arrow' | 'route-arrow' | 'route-end' | 'sunset-pin';
+export type OverlayImageName =
+  'heading-arrow' | 'poi-pin' | 'route-arrow' | 'route-end' | 'sunset-pin' | 'waypoint-disc';
 
 /** Pixels per point in those images; a layer sets `icon-size` to its inverse. */
 export const OVERLAY_IMAGE_SCALE = 3;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { WAYPOINT_COUNT_RANGE } from '../api/schemas';
+import type { LatLon } from '../models/geo';
 import { waypointSchema, type Route } from '../models/route';
 import { formatCoordinates } from '../search/places';
 
@@ -62,6 +63,12 @@ export function moveWaypoint(draft: Draft, fromIndex: number, toIndex: number): 
   const waypoints = draft.waypoints.filter((_, index) => index !== fromIndex);
   waypoints.splice(toIndex, 0, waypoint);
   return { ...draft, waypoints, hasEnd: true };
+}
+
+/** The waypoint loses its label, which named its previous position. */
+export function relocateWaypoint(draft: Draft, id: string, { lat, lon }: LatLon): Draft {
+  const waypoints = draft.waypoints.map((item) => (item.id === id ? { id, lat, lon } : item));
+  return { ...draft, waypoints };
 }
 
 export function isDraftFull(draft: Draft): boolean {

@@ -1,8 +1,8 @@
 import type { Feature } from 'geojson';
 
 import type { Poi } from '../api/schemas';
-import type { Overlay, OverlayLayer } from '../map/overlay';
-import { getPinIconName } from '../map/style/resources';
+import { toFeatureCollection, toPointFeature } from '../map/markerOverlays';
+import { OVERLAY_IMAGE_SCALE, type Overlay, type OverlayLayer } from '../map/overlay';
 
 export const POI_LAYER_ID = 'poi-pin';
 
@@ -15,7 +15,8 @@ const POI_LAYERS: OverlayLayer[] = [
     type: 'symbol',
     minzoom: POI_MIN_ZOOM,
     layout: {
-      'icon-image': getPinIconName('poi'),
+      'icon-image': 'poi-pin',
+      'icon-size': 1 / OVERLAY_IMAGE_SCALE,
       // MapLibre hides a pin that collides with another. The padding keeps touch targets apart.
       'icon-padding': 14,
       'symbol-sort-key': ['get', 'rank'],
@@ -24,16 +25,14 @@ const POI_LAYERS: OverlayLayer[] = [
 ];
 
 export function buildPoiOverlay(pois: Poi[]): Overlay {
-  const features = pois.map(({ id, lat, lon, imageUrl }): Feature => ({
-    type: 'Feature',
-    properties: { poiId: id, rank: imageUrl === null ? 1 : 0 },
-    geometry: { type: 'Point', coordinates: [lon, lat] },
-  }));
+  const features = pois.map((poi) =>
+    toPointFeature(poi, { poiId: poi.id, rank: poi.imageUrl === null ? 1 : 0 }),
+  );
   return {
     id: 'poi',
     // Below the base map's labels, so that a hut or a peak wins a collision.
     anchor: 'lineDetail',
-    data: { type: 'FeatureCollection', features },
+    data: toFeatureCollection(features),
     layers: POI_LAYERS,
   };
 }

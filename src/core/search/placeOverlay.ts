@@ -1,3 +1,4 @@
+import { toFeatureCollection, toPointFeature } from '../map/markerOverlays';
 import type { Overlay, OverlayLayer } from '../map/overlay';
 import { LABEL_LAYOUT, LABEL_PAINT } from '../map/style/layerParts';
 import { getPinIconName, PIN_ICON_SIZE } from '../map/style/resources';
@@ -34,19 +35,11 @@ const PLACE_LAYERS: OverlayLayer[] = [
 ];
 
 export function buildPlaceOverlay(place: Place): Overlay {
+  const properties = { icon: getPinIconName(place.kind), label: getPlaceName(place) ?? '' };
   return {
     id: 'selected-place',
     anchor: 'pin',
-    data: {
-      type: 'FeatureCollection',
-      features: [
-        {
-          type: 'Feature',
-          properties: { icon: getPinIconName(place.kind), label: getPlaceName(place) ?? '' },
-          geometry: { type: 'Point', coordinates: [place.lon, place.lat] },
-        },
-      ],
-    },
+    data: toFeatureCollection([toPointFeature(place, properties)]),
     layers: PLACE_LAYERS,
   };
 }

@@ -94,6 +94,16 @@ describe('waypoints', () => {
     expect(getWaypointLabels()).toHaveLength(25);
   });
 
+  test('moves the selected waypoint to the point of a long press', async () => {
+    await openPlanner();
+    await pressButton('Waypoint 1, Village');
+
+    await app.longPressMap(POINT);
+    await pressButton('Close');
+
+    expect(getWaypointLabels()).toEqual([POINT_LABEL, 'Hut']);
+  });
+
   test('reorders with a button', async () => {
     await openPlanner();
     await pressButton('Waypoint 2, Hut');
@@ -130,7 +140,7 @@ describe('computing', () => {
     await openResult();
 
     const estimateText = formatDuration(computeEstimateS(CANNED_ROUTE, 4));
-    expect(screen.getByText(`${estimateText} estimate`)).toBeVisible();
+    expect(screen.getByText(estimateText)).toBeVisible();
     expect(screen.getByRole('slider', { name: /^Elevation profile/ })).toBeVisible();
     expect(screen.getByText(`Path ${CANNED_ROUTE.surface.path}%`)).toBeVisible();
   });

@@ -70,9 +70,9 @@ export function PlannerScreen(): ReactElement {
 
   function handleMapLongPress(position: LatLon): void {
     setIsCameraFree(true);
-    setSelectedWaypointId(null);
     selectPlace(null);
-    planner.addWaypoint(position);
+    if (selectedWaypoint) planner.relocateWaypoint(selectedWaypoint.id, position);
+    else planner.addWaypoint(position);
   }
 
   function openSearch(): void {

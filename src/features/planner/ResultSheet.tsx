@@ -11,11 +11,9 @@ import { LatestStartText } from '@features/common/LatestStartText';
 import { useFormatters } from '@features/common/useFormatters';
 import { useAppStore } from '@state/StoresContext';
 import { AppText } from '@ui/AppText';
-import { commonStyles } from '@ui/commonStyles';
 import { ElevationChart } from '@ui/ElevationChart';
 import { FigureRow } from '@ui/FigureRow';
 import { IconButton } from '@ui/IconButton';
-import { QuantityText } from '@ui/QuantityText';
 import { Sheet } from '@ui/Sheet';
 
 import { DifficultyWarning } from './DifficultyWarning';
@@ -65,8 +63,9 @@ export function ResultSheet({
 
   const header = (
     <View style={styles.header}>
-      <View style={commonStyles.fill}>
-        <QuantityText variant="screenTitle" quantity={{ value: estimateText, unit: 'estimate' }} />
+      <View accessible style={styles.estimate}>
+        <AppText variant="screenTitle">{estimateText}</AppText>
+        <AppText>estimate</AppText>
       </View>
       <IconButton
         icon={isCollapsed ? 'chevron-up' : 'chevron-down'}
@@ -118,6 +117,13 @@ export function ResultSheet({
 const styles = StyleSheet.create({
   // The rest of the screen shows the route.
   frame: { maxHeight: '70%', flexShrink: 1 },
+  estimate: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   selectedPoint: { position: 'absolute', top: 0, right: 0 },
   header: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
 });

@@ -20,7 +20,11 @@ export function WaypointSheet({ waypoint, onClose }: WaypointSheetProps): ReactE
 
   return (
     <Sheet title={getWaypointLabel(waypoint)} onClose={onClose}>
-      <AppText aria-live="polite">{`Waypoint ${index + 1} of ${waypointCount}`}</AppText>
+      <AppText
+        variant="label"
+        aria-live="polite"
+      >{`Waypoint ${index + 1} of ${waypointCount}`}</AppText>
+      <AppText>Long-press the map to put it there.</AppText>
       <ButtonRow>
         <SecondaryButton
           label="Up"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { describeRemoteError } from '@features/common/describeRemoteError';
 import type { MapViewport } from '@services/map';
@@ -6,10 +6,22 @@ import { Chip } from '@ui/Chip';
 
 import { usePoiRequest } from './usePoiRequest';
 
-/** Says why the points of interest of `viewport` could not be fetched. */
+const DISPLAY_MS = 6000;
+
+/** Says why points of interest could not be fetched, briefly and once for each outage. */
 export function PoiNotice({ viewport }: { viewport: MapViewport | null }): ReactElement | null {
-  const error = usePoiRequest(viewport);
-  if (error === null) return null;
+  const { error, isUpToDate } = usePoiRequest(viewport);
+  const [hasBeenShown, setHasBeenShown] = useState(false);
+  if (isUpToDate && hasBeenShown) setHasBeenShown(false);
+  const isVisible = error !== null && !hasBeenShown;
+
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    const timer = setTimeout(() => setHasBeenShown(true), DISPLAY_MS);
+    return () => clearTimeout(timer);
+  }, [isVisible]);
+
+  if (!isVisible) return null;
   const { icon, text } = describeRemoteError(error, 'Needs connection for new pins');
   return <Chip icon={icon} label={text} />;
 }

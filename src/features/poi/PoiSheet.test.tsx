@@ -67,6 +67,16 @@ describe('with a fetched point of interest', () => {
     expect(screen.getByText(/^Needs connection/)).toBeVisible();
   });
 
+  test('hides "Needs connection" after a few seconds, for the rest of the outage', async () => {
+    await app.setOnline(false);
+    await showViewport(getViewport(5000));
+    await app.advanceTime(6000);
+
+    await showViewport(getViewport(9000));
+
+    expect(screen.queryByText(/^Needs connection/)).toBeNull();
+  });
+
   test('keeps the pins in the mode empty', async () => {
     app.services.backend.mode = 'empty';
 

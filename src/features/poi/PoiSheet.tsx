@@ -7,27 +7,19 @@ import { Sheet } from '@ui/Sheet';
 
 import { PoiDetails } from './PoiDetails';
 
-interface PoiSheetProps {
-  poi: Poi;
-  onClose: () => void;
-}
+export function PoiSheet({ poi, onClose }: { poi: Poi; onClose: () => void }): ReactElement {
+  function openPlanner(): void {
+    onClose();
+    router.push('/planner');
+  }
 
-export function PoiSheet({ poi, onClose }: PoiSheetProps): ReactElement {
   return (
-    <Sheet
-      title={poi.title}
-      onClose={onClose}
-      footer={
-        <AddToPlanButtons
-          waypoint={{ lat: poi.lat, lon: poi.lon, label: poi.title }}
-          onAdded={() => {
-            onClose();
-            router.push('/planner');
-          }}
-        />
-      }
-    >
+    <Sheet title={poi.title} onClose={onClose}>
       <PoiDetails key={poi.id} poi={poi} />
+      <AddToPlanButtons
+        waypoint={{ lat: poi.lat, lon: poi.lon, label: poi.title }}
+        onAdded={openPlanner}
+      />
     </Sheet>
   );
 }

@@ -10,11 +10,14 @@ import { useAppStore } from '@state/StoresContext';
 const STALE_TIME_MS = 3_600_000;
 const OFFLINE_ERROR = new ServerUnavailableError('system.isOnline is false');
 
-/**
- * Fetches the points of interest of `viewport` into the cache, and returns the error that prevents
- * it. Callers with the same viewport share one request.
- */
-export function usePoiRequest(viewport: MapViewport | null): Error | null {
+interface PoiRequest {
+  error: Error | null;
+  /** The phone is online and has this viewport's reply. */
+  isUpToDate: boolean;
+}
+
+/** Fetches the points of interest of `viewport` into the cache. Callers share one request. */
+export function usePoiRequest(viewport: MapViewport | null): PoiRequest {
   const { remoteApi } = useServices();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
@@ -34,6 +37,6 @@ export function usePoiRequest(viewport: MapViewport | null): Error | null {
     staleTime: STALE_TIME_MS,
   });
 
-  if (!isNeeded || isSuccess) return null;
-  return isOnline ? error : OFFLINE_ERROR;
+  if (!isNeeded || isSuccess) return { error: null, isUpToDate: isSuccess && isOnline };
+  return { error: isOnline ? error : OFFLINE_ERROR, isUpToDate: false };
 }

@@ -23,7 +23,7 @@ function SearchErrorNotice({ error }: { error: Error }): ReactElement {
   return (
     <View style={styles.notice}>
       <Notice {...describeRemoteError(error, 'Needs connection')} />
-      <AppText>Searching only your routes and waypoints.</AppText>
+      <AppText>Only saved routes and waypoints</AppText>
     </View>
   );
 }
