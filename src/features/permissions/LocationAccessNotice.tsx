@@ -8,11 +8,11 @@ import { commonStyles } from '@ui/commonStyles';
 import { Icon } from '@ui/Icon';
 import { Touchable } from '@ui/Touchable';
 
-import { findLocationIssue, ISSUE_TEXTS } from './permissionIssues';
+import { findLocationIssue } from './permissionIssues';
 import { useLocationAccess } from './useLocationAccess';
 import { usePermissionPolling } from './usePermissionPolling';
 
-const CONSEQUENCE = 'Your hike is not tracked.';
+const CONSEQUENCE = 'Not navigating';
 
 /** Render it throughout a hike. It appears when location access is lost. */
 export function LocationAccessNotice(): ReactElement | null {
@@ -21,11 +21,11 @@ export function LocationAccessNotice(): ReactElement | null {
   usePermissionPolling();
 
   if (issue === null) return null;
-  const { title } = ISSUE_TEXTS[issue];
+  const cause = issue === 'locationApproximate' ? 'No precise location' : 'Location is off';
   return (
     <>
       <Touchable
-        aria-label={`${title}. ${CONSEQUENCE}`}
+        aria-label={`${CONSEQUENCE}. ${cause}`}
         aria-live="assertive"
         onPress={() => void ensureLocationAccess()}
         style={[commonStyles.pill, commonStyles.accentOutline, commonStyles.row, styles.notice]}
@@ -33,9 +33,9 @@ export function LocationAccessNotice(): ReactElement | null {
         <Icon name="crosshairs-off" color={colors.accent} />
         <View style={commonStyles.fill}>
           <AppText variant="label" isAccent>
-            {title}
+            {CONSEQUENCE}
           </AppText>
-          <AppText>{CONSEQUENCE}</AppText>
+          <AppText>{cause}</AppText>
         </View>
         <Icon name="chevron-right" color={colors.accent} />
       </Touchable>

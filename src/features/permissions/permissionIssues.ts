@@ -76,7 +76,8 @@ export const ISSUE_TEXTS: Record<PermissionIssue, IssueText> = {
   },
   notifications: {
     title: 'Notifications are off',
-    reason: 'With the phone in your pocket, you would miss the sunset warning and off-route alert.',
+    reason:
+      'Without them, Duskline cannot warn you of sunset or a wrong turn while the phone is in your pocket.',
     steps: {
       ios: 'Under Notifications, switch on “Allow Notifications”.',
       android: 'Switch on Notifications. The lock screen needs them too.',
@@ -85,7 +86,7 @@ export const ISSUE_TEXTS: Record<PermissionIssue, IssueText> = {
   backgroundLocation: {
     title: 'Background location is off',
     reason:
-      'Duskline records your position with the screen locked. If the phone closes the app on the way, it needs this to carry on.',
+      'Duskline needs it to keep recording your position if your phone closes the app in your pocket.',
     steps: {
       ios: 'For Location, choose “Always”.',
       android: 'For Location, choose “Allow all the time”.',

@@ -106,7 +106,7 @@ describe('during a hike', () => {
     const app = await launchAndPressStart();
 
     await changeSystemSettings(app, () => (services.location.access.status = 'denied'));
-    await pressButton('Location is off. Your hike is not tracked.');
+    await pressButton('Not navigating. Location is off');
 
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
@@ -116,11 +116,11 @@ describe('during a hike', () => {
 
     services.location.access.status = 'disabled';
     await app.advanceTime(5000);
-    expect(screen.getByText('Location services are off')).toBeOnTheScreen();
+    expect(screen.getByText('Not navigating')).toBeOnTheScreen();
 
     services.location.access.status = 'granted';
     await app.advanceTime(5000);
-    expect(screen.queryByText('Location services are off')).toBeNull();
+    expect(screen.queryByText('Not navigating')).toBeNull();
   });
 });
 

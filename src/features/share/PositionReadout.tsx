@@ -26,7 +26,7 @@ function CoordinateRow({ label, degrees }: { label: string; degrees: number }): 
 
 /** A fix in large type, to read out to rescue services. */
 export function PositionReadout({ fix }: { fix: TrackPoint }): ReactElement {
-  const { formatLength, formatClockParts } = useFormatters();
+  const { formatLength } = useFormatters();
   const ageText = formatFixAge(fix, useNow(1000));
   const accuracy = formatLength(Math.ceil(fix.acc));
 
@@ -45,7 +45,6 @@ export function PositionReadout({ fix }: { fix: TrackPoint }): ReactElement {
               label: 'Elevation',
               ...(fix.ele === undefined ? UNKNOWN_QUANTITY : formatLength(fix.ele)),
             },
-            { label: 'Time', ...formatClockParts(fix.t) },
           ]}
         />
       </View>

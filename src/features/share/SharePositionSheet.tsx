@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import type { TrackPoint } from '@core/models/session';
 import { buildPositionMessage, shouldReplaceFix } from '@core/share/positionMessage';
+import { useFormatters } from '@features/common/useFormatters';
 import { findLocationIssue } from '@features/permissions/permissionIssues';
 import { PermissionSheet } from '@features/permissions/PermissionSheet';
 import { useServices } from '@services/ServicesContext';
@@ -18,6 +19,7 @@ import { PositionReadout } from './PositionReadout';
 export function SharePositionSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { clock, sharing, system } = useServices();
   const { permissions, position } = useStores();
+  const { formatClockTime } = useFormatters();
   const [hasShareFailed, setHasShareFailed] = useState(false);
   const [hasRequestedAccess, setHasRequestedAccess] = useState(false);
 
@@ -62,7 +64,7 @@ export function SharePositionSheet({ onClose }: { onClose: () => void }): ReactE
 
   return (
     <ModalSheet
-      title="Your position"
+      title={`Position at ${formatClockTime(heldFix.t)}`}
       onClose={onClose}
       footer={
         <PrimaryButton label="Share" icon="share-variant" onPress={() => shareFix(heldFix)} />

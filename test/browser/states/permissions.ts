@@ -23,7 +23,7 @@ export const states: PreviewStates = {
     await preview.startSampleHike();
     await preview.controls.walk(3, 600);
     await preview.controls.setConditions({ locationAccess: 'disabled' });
-    await preview.waitForText('Your hike is not tracked.');
+    await preview.waitForText('Not navigating');
   },
 
   async 'lock-screen-hint'(preview) {
