@@ -53,6 +53,9 @@ function buildTextLayer(id: string, filter: ExpressionSpecification): PlaceLayer
       ...LABEL_LAYOUT,
       'symbol-sort-key': RANK,
       'text-field': NAME,
+      // Above the point, where neither a route's start nor the hiker's position covers it.
+      'text-anchor': 'bottom',
+      'text-offset': [0, -0.7],
       'text-padding': 10,
     },
     paint: LABEL_PAINT,
