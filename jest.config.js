@@ -41,6 +41,8 @@ module.exports = {
       // Code without React Native skips the slow React Native test environment.
       displayName: 'logic',
       testEnvironment: 'node',
+      // Global lookups are slow in Jest's sandbox, and simulated hikes make millions of them.
+      sandboxInjectedGlobals: ['Math'],
       roots: ['src', 'test', 'dev', 'plugins', 'bench'].map((name) => `<rootDir>/${name}`),
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/src/device/', '/dev/sample-region/'],

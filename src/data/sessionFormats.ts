@@ -2,15 +2,14 @@ import { z } from 'zod';
 
 import { latLonSchema } from '@core/models/geo';
 import { snowTypeSchema, type TrackPoint } from '@core/models/session';
-import { isValidFix } from '@core/session/fixes';
+import { isValidFix, MAX_TIME_MS } from '@core/session/fixes';
 import type { SessionSnapshot } from '@core/session/session';
 
 import { defineVersionedFormat } from './versionedJson';
 
 const POINT_LINE_VERSION = 1;
 
-/** Up to the year 9999, so that the value converts to an ISO string. */
-const timeSchema = z.number().min(0).max(253_402_300_799_999);
+const timeSchema = z.number().min(0).max(MAX_TIME_MS);
 const nonNegativeSchema = z.number().nonnegative();
 
 const trackPointSchema = latLonSchema.extend({

@@ -29,7 +29,7 @@ function loadSessions(replacements: Record<string, string> = {}): Promise<Stored
     if (fileName === 'snapshot.json') storage.entries.set('session/hike', text);
     else files.entries.set(`sessions/${fileName}`, text);
   }
-  return createSessionRepository(storage, files).loadAll(NOW_MS);
+  return createSessionRepository(storage, files).loadAll();
 }
 
 function getStatus({ session }: StoredSession) {

@@ -28,7 +28,7 @@ export interface StoredSession {
 
 export interface SessionRepository {
   /** Restores every session that has not been removed, newest first. */
-  loadAll(nowMs: number): Promise<StoredSession[]>;
+  loadAll(): Promise<StoredSession[]>;
   /** Returns the writer for a session that has nothing on disk. */
   createWriter(): SessionWriter;
   /** Leaves an unreadable snapshot in storage. */
@@ -46,9 +46,9 @@ export function createSessionRepository(
   const snapshots = createRecordCollection(storage, 'session', snapshotFormat);
   let unreadableIds: string[] = [];
 
-  async function readPoints(path: string, nowMs: number, byteOffset = 0): Promise<TrackPoint[]> {
+  async function readPoints(path: string, byteOffset = 0): Promise<TrackPoint[]> {
     const text = await files.readText(path, byteOffset);
-    return selectNewFixes(parsePointLines(text ?? ''), 0, nowMs);
+    return selectNewFixes(parsePointLines(text ?? ''), 0);
   }
 
   async function readRoute(path: string): Promise<RouteShape | null> {
@@ -62,17 +62,16 @@ export function createSessionRepository(
   async function restoreSession(
     record: SnapshotRecord,
     journalBytes: number,
-    nowMs: number,
   ): Promise<StoredSession> {
     const { hasRoute, journalOffset, ...snapshot } = record;
     const paths = getSessionPaths(snapshot.id);
     const originalRoute = hasRoute ? await readRoute(paths.route) : null;
     // Points after the snapshot come from a crash between the two writes; the replay repeats them.
-    const track = (await readPoints(paths.track, nowMs))
+    const track = (await readPoints(paths.track))
       .filter(({ t }) => t <= (snapshot.lastFix?.t ?? 0))
       .reduce(appendTrackPoint, EMPTY_TRACK);
     const parts = { ...snapshot, originalRoute, track };
-    const fixes = await readPoints(paths.journal, nowMs, Math.min(journalOffset, journalBytes));
+    const fixes = await readPoints(paths.journal, Math.min(journalOffset, journalBytes));
 
     return {
       session: fixes.reduce(applyLocationFix, {
@@ -88,23 +87,23 @@ export function createSessionRepository(
     };
   }
 
-  async function rebuildSession(id: string, nowMs: number): Promise<StoredSession> {
+  async function rebuildSession(id: string): Promise<StoredSession> {
     const paths = getSessionPaths(id);
-    const journalFixes = await readPoints(paths.journal, nowMs);
+    const journalFixes = await readPoints(paths.journal);
     // After "Continue hike", the journal starts later than the track.
-    const earlierPoints = (await readPoints(paths.track, nowMs)).filter(
+    const earlierPoints = (await readPoints(paths.track)).filter(
       ({ t }) => t < (journalFixes[0]?.t ?? Infinity),
     );
     const fixes = [...earlierPoints, ...journalFixes];
     return {
-      session: fixes.reduce(applyLocationFix, createSession(id, fixes[0]?.t ?? nowMs, null)),
+      session: fixes.reduce(applyLocationFix, createSession(id, fixes[0]?.t ?? 0, null)),
       writer: createSessionWriter(snapshots, files, NOTHING_WRITTEN),
       unreadablePart: fixes.length > 0 ? 'snapshot' : 'everything',
     };
   }
 
   return {
-    async loadAll(nowMs) {
+    async loadAll() {
       const loaded = await snapshots.loadAll();
       unreadableIds = loaded.unreadableIds;
       const journalSizes = new Map(
@@ -116,10 +115,8 @@ export function createSessionRepository(
         (id) => !loaded.records.some((record) => record.id === id),
       );
       const stored = await Promise.all([
-        ...loaded.records.map((record) =>
-          restoreSession(record, journalSizes.get(record.id) ?? 0, nowMs),
-        ),
-        ...idsWithoutSnapshot.map((id) => rebuildSession(id, nowMs)),
+        ...loaded.records.map((record) => restoreSession(record, journalSizes.get(record.id) ?? 0)),
+        ...idsWithoutSnapshot.map((id) => rebuildSession(id)),
       ]);
       return stored.sort((first, second) => second.session.startedAtMs - first.session.startedAtMs);
     },

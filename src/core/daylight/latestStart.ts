@@ -1,11 +1,8 @@
-import { computeDistanceM } from '../geo/distance';
 import type { Settings } from '../models/settings';
 import { computeEstimateS } from '../pace/estimate';
 import { measureSection, type RouteProfile } from '../route/profile';
-import { getPositionAt } from '../route/sampling';
+import { endsAtStart, getPositionAt } from '../route/sampling';
 import { getDaylightDeadlineMs, getSunState } from '../sunset/sun';
-
-const LOOP_CLOSING_DISTANCE_M = 200;
 
 export type StartLimit =
   | { kind: 'start-by'; atMs: number }
@@ -17,11 +14,6 @@ export interface LatestStart {
   toEnd: StartLimit;
   /** To the end and back the same way; `null` for a route that ends at its start. */
   withReturn: StartLimit | null;
-}
-
-export function endsAtStart(profile: RouteProfile): boolean {
-  const end = getPositionAt(profile, profile.lengthM);
-  return computeDistanceM(getPositionAt(profile, 0), end) <= LOOP_CLOSING_DISTANCE_M;
 }
 
 /** Returns the latest times today at which the estimate still ends the margin before sunset. */

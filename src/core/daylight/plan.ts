@@ -2,6 +2,7 @@ import type { Place } from '../models/place';
 import { computeTimeWithBreaksS } from '../pace/pace';
 import { cacheByIdentity } from '../route/cacheByIdentity';
 import { getRouteProfile, measureSection, type Section } from '../route/profile';
+import { endsAtStart } from '../route/sampling';
 import type { Session } from '../session/session';
 import { getRemainingS, type NavigationStatus, type RouteStatus } from '../session/status';
 import { listTrackPoints, type RecordedTrack } from '../session/track';
@@ -14,7 +15,6 @@ import {
   type OffRouteHut,
   type RouteHut,
 } from './huts';
-import { endsAtStart } from './latestStart';
 import { findFurthestAlongM } from './reach';
 
 export type TurnBackLimit =

@@ -16,6 +16,9 @@ const MAX_WALKING_SPEED_M_PER_S = 15 / 3.6;
 const MAX_ROUTE_SPEED_M_PER_S = 2;
 /** Seconds per effort km, for a step that includes standing before any pace is measured. */
 const FALLBACK_PACE_S = 15 * 60;
+/** A gap without fixes that took longer than these two allow for its terrain included a break. */
+const GAP_SLOWDOWN_FACTOR = 1.5;
+const GAP_ALLOWANCE_S = 120;
 
 /** A recorded position, with the session's effort up to it. */
 export interface Step extends LatLon {
@@ -76,6 +79,22 @@ function measureTerrain(
   return { distanceM, ascentM: Math.max(riseM, 0), descentM: Math.max(-riseM, 0) };
 }
 
+function computeStepMovingS(
+  steps: readonly Step[],
+  terrain: Terrain,
+  elapsedS: number,
+  includesStanding: boolean,
+): number {
+  if (!includesStanding && elapsedS <= GAP_ALLOWANCE_S) return elapsedS;
+  // The time that the terrain takes at the present pace; counting it leaves the pace unchanged.
+  const expectedS =
+    computeEffortKm(terrain) * (computePaceS(measurePaceWindow(steps)) ?? FALLBACK_PACE_S);
+  return Math.min(
+    elapsedS,
+    includesStanding ? expectedS : expectedS * GAP_SLOWDOWN_FACTOR + GAP_ALLOWANCE_S,
+  );
+}
+
 export interface StepInput {
   point: TrackPoint;
   alongM: number | null;
@@ -99,11 +118,8 @@ export function appendStep(steps: readonly Step[], input: StepInput): Step[] {
   }
 
   const terrain = measureTerrain(previous, step, input.profile);
-  const inferMovingS = (): number =>
-    computeEffortKm(terrain) * (computePaceS(measurePaceWindow(steps)) ?? FALLBACK_PACE_S);
-  // The moving time of a step that includes standing is inferred, which leaves the pace unchanged.
   const includesStanding = input.isAfterStop || speedMPerS < MIN_MOVING_SPEED_M_PER_S;
-  const movingS = includesStanding ? Math.min(elapsedS, inferMovingS()) : elapsedS;
+  const movingS = computeStepMovingS(steps, terrain, elapsedS, includesStanding);
   const activeS = previous.activeS + (input.isAfterStop ? movingS : elapsedS);
   const total = {
     movingS: previous.total.movingS + movingS,

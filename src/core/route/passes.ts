@@ -97,6 +97,30 @@ function projectOntoChord(
   };
 }
 
+/** Covers at least every chord within `toleranceDeg` of the nearest one, in route order. */
+function projectOntoNearbyChords(
+  { vertices, tree }: ChordIndex,
+  x: number,
+  y: number,
+  toleranceDeg: number,
+): Projection[] {
+  const projectOntoChords = (chordIndices: number[]): Projection[] =>
+    chordIndices
+      .sort((first, second) => first - second)
+      .map((chordIndex) => projectOntoChord(vertices, chordIndex, x, y));
+
+  // A box search is several times faster than a nearest-neighbour search, and suffices on the route.
+  const radiusDeg = toleranceDeg * 1.5;
+  const nearby = projectOntoChords(
+    tree.search(x - radiusDeg, y - radiusDeg, x + radiusDeg, y + radiusDeg),
+  );
+  if (nearby.some(({ offsetDeg }) => offsetDeg + toleranceDeg <= radiusDeg)) return nearby;
+
+  // The chord with the nearest bounding box gives an upper bound for the nearest offset.
+  const boundDeg = projectOntoChords(tree.neighbors(x, y, 1))[0]?.offsetDeg ?? 0;
+  return projectOntoChords(tree.neighbors(x, y, Infinity, boundDeg + toleranceDeg));
+}
+
 /** Keeps the local minima of the offset. `projections` is sorted by `chordIndex`. */
 function selectLocalMinima(projections: Projection[]): Projection[] {
   return projections.filter(({ chordIndex, fraction, offsetDeg }, index) => {
@@ -124,23 +148,15 @@ function mergeAdjacentPasses(passes: Pass[]): Pass[] {
 
 /** Returns the nearest pass and those at most `toleranceM` further away, in route order. */
 export function findPasses(profile: RouteProfile, position: LatLon, toleranceM: number): Pass[] {
-  const { vertices, tree } = getChordIndex(profile);
-  const centerX = (tree.minX + tree.maxX) / 2;
+  const index = getChordIndex(profile);
+  const centerX = (index.tree.minX + index.tree.maxX) / 2;
   const x = centerX + wrapDegrees(position.lon - centerX);
   const y = projectLatitude(position.lat);
   const metersPerDegree = METERS_PER_DEGREE * Math.cos(position.lat * RADIANS_PER_DEGREE);
   const toleranceDeg = toleranceM / metersPerDegree;
 
-  // The chord with the nearest bounding box gives an upper bound for the nearest offset.
-  const [boundingChordIndex = 0] = tree.neighbors(x, y, 1);
-  const boundDeg = projectOntoChord(vertices, boundingChordIndex, x, y).offsetDeg;
-  const projections = tree
-    .neighbors(x, y, Infinity, boundDeg + toleranceDeg)
-    .sort((first, second) => first - second)
-    .map((chordIndex) => projectOntoChord(vertices, chordIndex, x, y));
-
-  const minima = selectLocalMinima(projections);
-  const nearestDeg = min(minima, ({ offsetDeg }) => offsetDeg) ?? boundDeg;
+  const minima = selectLocalMinima(projectOntoNearbyChords(index, x, y, toleranceDeg));
+  const nearestDeg = min(minima, ({ offsetDeg }) => offsetDeg) ?? 0;
   return mergeAdjacentPasses(
     minima
       .filter(({ offsetDeg }) => offsetDeg <= nearestDeg + toleranceDeg)

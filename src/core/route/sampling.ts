@@ -1,7 +1,10 @@
 import { range } from 'd3-array';
 
+import { computeDistanceM } from '../geo/distance';
 import type { GeometryPoint, LatLon } from '../models/geo';
 import { findEdgePosition, interpolateValue, type RouteProfile } from './profile';
+
+const LOOP_CLOSING_DISTANCE_M = 200;
 
 export interface ProfileSample {
   alongM: number;
@@ -22,6 +25,12 @@ export function getPositionAt(profile: RouteProfile, alongM: number): LatLon {
     lat: start[0] + (end[0] - start[0]) * fraction,
     lon: wrapDegrees(start[1] + wrapDegrees(end[1] - start[1]) * fraction),
   };
+}
+
+/** `true` for a loop and for an out-and-back. */
+export function endsAtStart(profile: RouteProfile): boolean {
+  const end = getPositionAt(profile, profile.lengthM);
+  return computeDistanceM(getPositionAt(profile, 0), end) <= LOOP_CLOSING_DISTANCE_M;
 }
 
 /** Returns `null` when the route has no elevation. */

@@ -3,8 +3,8 @@ import { wrapDegrees } from '../route/sampling';
 
 /** Less accurate fixes are not recorded, and count neither for pace nor for stops. */
 const MAX_ACCURATE_M = 30;
-/** A fix dated further ahead is corrupt, and would make every later fix look like a repeat. */
-const MAX_CLOCK_SKEW_MS = 24 * 3_600_000;
+/** The end of the year 9999. A later time does not convert to an ISO 8601 string. */
+export const MAX_TIME_MS = 253_402_300_799_999;
 const POSITION_TIME_CONSTANT_MS = 4000;
 const ELEVATION_TIME_CONSTANT_MS = 10_000;
 
@@ -19,14 +19,14 @@ export function isValidFix({ t, lat, lon, ele = 0, acc }: TrackPoint): boolean {
   );
 }
 
-/** Returns the valid fixes later than `afterMs`, in time order, and one for each timestamp. */
+/** Returns the valid fixes after `afterMs` and up to `untilMs`, in time order, one for each timestamp. */
 export function selectNewFixes(
   fixes: readonly TrackPoint[],
   afterMs: number,
-  nowMs: number,
+  untilMs = MAX_TIME_MS,
 ): TrackPoint[] {
   return fixes
-    .filter((fix) => isValidFix(fix) && fix.t > afterMs && fix.t <= nowMs + MAX_CLOCK_SKEW_MS)
+    .filter((fix) => isValidFix(fix) && fix.t > afterMs && fix.t <= untilMs)
     .sort((first, second) => first.t - second.t || first.acc - second.acc)
     .filter((fix, index, sortedFixes) => fix.t !== sortedFixes[index - 1]?.t);
 }

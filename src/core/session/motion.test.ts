@@ -123,6 +123,19 @@ describe('missing fixes', () => {
     },
   );
 
+  it('does not count all of a gap that held a 40 min break and 400 m of walking', () => {
+    const hike = new SimulatedSession(ROUTE).walk(4, 1800).wait(2400);
+    hike.hiker.walk(4, 360);
+
+    expect(hike.walk(4, 5).getStatus().movingTimeS / 60).toBeCloseTo(41, 0);
+  });
+
+  it('learns a slow pace from fixes that are 5 minutes apart', () => {
+    const hike = new SimulatedSession(ROUTE, { intervalS: 300 }).walk(1, 2400);
+
+    expect(hike.getStatus().speedKmh).toBeCloseTo(1, 1);
+  });
+
   it('counts a gap as moving when the hiker has covered ground', () => {
     const hike = new SimulatedSession(ROUTE).walk(4, 900);
     hike.hiker.walk(4, 600);

@@ -193,6 +193,15 @@ describe('arrival', () => {
     expect(hike.getRouteStatus().etaKind).toBe('arrived');
   });
 
+  it('does not arrive by walking the last 300 m of a loop to reach its start', () => {
+    const hike = new SimulatedSession(createLoopShape(4000), { startAlongM: 3700 }).walkTo(4000);
+
+    expect(hike.getRouteStatus()).toMatchObject({
+      etaKind: 'estimate',
+      remainingM: expect.closeTo(4000, -2),
+    });
+  });
+
   it('does not arrive by starting at the end', () => {
     const hike = new SimulatedSession(createStraightShape(2000), { startAlongM: 2000 });
 

@@ -7,12 +7,13 @@ import {
   type RouteMatch,
 } from '../route/matching';
 import type { RouteProfile } from '../route/profile';
-import { getPositionAt } from '../route/sampling';
+import { endsAtStart, getPositionAt } from '../route/sampling';
 import { isAccurateFix } from './fixes';
 
 const ARRIVAL_DISTANCE_M = 25;
 /** An arrived hiker may walk around within this distance of the end, and must have walked as far. */
 const ARRIVAL_AREA_M = 200;
+const LOOP_APPROACH_M = 500;
 const BACKWARD_THRESHOLD_M = 150;
 /** Bounds how far a hiker must walk forwards again before the detection ends. */
 const MAX_BACKWARD_M = 225;
@@ -84,6 +85,28 @@ function updateOffRouteAlert(
   };
 }
 
+/** A hiker who meets a loop just before its end is on the way to its start. */
+function isJoiningRoute(profile: RouteProfile, match: RouteMatch): boolean {
+  const isNearEnd = profile.lengthM - match.alongM < Math.min(LOOP_APPROACH_M, profile.lengthM / 4);
+  return !isOffRoute(match) && !(isNearEnd && endsAtStart(profile));
+}
+
+function isAtEnd(profile: RouteProfile, match: RouteMatch, walkedM: number): boolean {
+  return (
+    !isOffRoute(match) &&
+    profile.lengthM - match.alongM <= ARRIVAL_DISTANCE_M &&
+    walkedM >= Math.min(ARRIVAL_AREA_M, profile.lengthM / 2)
+  );
+}
+
+/** Walking around at the end, or on past it, does not undo an arrival. */
+function isStillArrived(profile: RouteProfile, match: RouteMatch, fix: TrackPoint): boolean {
+  return (
+    computeDistanceM(fix, getPositionAt(profile, profile.lengthM)) <= ARRIVAL_AREA_M ||
+    (isOffRoute(match) && profile.lengthM - match.alongM <= ARRIVAL_AREA_M)
+  );
+}
+
 /** `walkedM` is the length of the recorded track. */
 export function updateProgress(
   progress: Progress,
@@ -92,14 +115,10 @@ export function updateProgress(
   walkedM: number,
 ): Progress {
   const match = matchRoutePosition(profile, progress.memory, fix);
-  const hasReachedRoute = progress.hasReachedRoute || !isOffRoute(match);
-
+  const hasReachedRoute = progress.hasReachedRoute || isJoiningRoute(profile, match);
   const hasArrived = progress.hasArrived
-    ? computeDistanceM(fix, getPositionAt(profile, profile.lengthM)) <= ARRIVAL_AREA_M ||
-      (isOffRoute(match) && profile.lengthM - match.alongM <= ARRIVAL_AREA_M)
-    : !isOffRoute(match) &&
-      profile.lengthM - match.alongM <= ARRIVAL_DISTANCE_M &&
-      walkedM >= Math.min(ARRIVAL_AREA_M, profile.lengthM / 2);
+    ? isStillArrived(profile, match, fix)
+    : hasReachedRoute && isAtEnd(profile, match, walkedM);
 
   return {
     ...match,

@@ -64,6 +64,16 @@ describe('after the process dies', () => {
     ]);
   });
 
+  it('keeps the whole track when the phone restarts with its clock reset', async () => {
+    const phone = await recordFixes(701);
+    const { track } = phone.state.session!;
+    phone.services.clock.setNowMs(Date.parse('2001-01-01'));
+
+    await phone.restart();
+
+    expect(phone.state.session!.track).toEqual(track);
+  });
+
   it('stays on the way back of an out-and-back', async () => {
     const phone = await SimulatedPhone.startHike(createOutAndBackShape(5000), { intervalS: 15 });
     await phone.walkTo(7980);

@@ -25,6 +25,9 @@ import { createSessionRecorder, type SessionRecorder, type WriteMode } from './s
 import type { SessionState, SessionStore } from './sessionState';
 import { watchHuts } from './watchHuts';
 
+/** A fix dated further ahead is corrupt, and would make every later fix look like a repeat. */
+const MAX_CLOCK_SKEW_MS = 24 * 3_600_000;
+
 const MESSAGES = {
   storageFailing:
     'Your hike is not being saved. Navigation goes on. Free some space on your phone.',
@@ -130,7 +133,7 @@ export function createSessionStore(
 
   async function restoreSessions(): Promise<void> {
     const nowMs = clock.getNowMs();
-    for (const { session, writer, unreadablePart } of await repository.loadAll(nowMs)) {
+    for (const { session, writer, unreadablePart } of await repository.loadAll()) {
       if (unreadablePart === 'everything') showMessage(MESSAGES.hikeUnreadable);
       else if (unreadablePart === 'snapshot') await ended.hold(session, 'damaged');
       else if (session.endedAtMs !== null) await ended.save(session);
@@ -144,7 +147,11 @@ export function createSessionStore(
   }
 
   async function applyFixes(session: Session, batch: readonly TrackPoint[]): Promise<void> {
-    const fixes = selectNewFixes(batch, getAppliedUntilMs(session), clock.getNowMs());
+    const fixes = selectNewFixes(
+      batch,
+      getAppliedUntilMs(session),
+      clock.getNowMs() + MAX_CLOCK_SKEW_MS,
+    );
     if (fixes.length === 0) return;
     const next = fixes.reduce(applyLocationFix, session);
     const alertAtMs = next.progress.offRouteAlertAtMs;
