@@ -26,7 +26,7 @@ const FigureCell = memo(function FigureCell({
       accessible
       role="group"
       aria-label={`${label}: ${spokenValue}`}
-      style={[styles.cell, { minWidth: columnCount === 2 ? '49%' : '27%' }]}
+      style={[styles.cell, { minWidth: columnCount === 2 ? '49.9%' : '27%' }]}
     >
       <QuantityText quantity={{ value, unit }} />
       <AppText>{label}</AppText>
