@@ -1,6 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 
 import { exportGpx } from '@core/gpx/exportGpx';
+import type { SnowType } from '@core/models/session';
 import { computePointForecast, getForecastOrigin } from '@core/pace/pointForecast';
 import { computeGeometryStats, getRouteProfile } from '@core/route/profile';
 import { SimulatedSession } from '@test/hikes/SimulatedSession';
@@ -88,11 +89,11 @@ describe('live pace', () => {
     expect(hike.getStatus()).toMatchObject({ movingTimeS: 0, walkedM: 0, gps: { kind: 'weak' } });
   });
 
-  it.each([
+  it.each<[SnowType, number]>([
     ['packed', 1.25],
     ['fresh', 1.5],
     ['deep', 2],
-  ] as const)('multiplies the remaining time in %s snow by %d', (snowType, factor) => {
+  ])('multiplies the remaining time in %s snow by %d', (snowType, factor) => {
     const hike = new SimulatedSession(createStraightShape(9000)).walk(3, 900);
     const remainingMin = getRemainingMin(hike);
 
