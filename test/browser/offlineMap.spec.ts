@@ -110,6 +110,22 @@ test('tiles, labels, icons, route and position draw offline in an area that was 
   await expectRouteAndPosition(preview);
 });
 
+test('imagery, labels and icons draw offline in a satellite area', async ({ preview }) => {
+  await preview.evaluate(({ stores }) => stores.map.getState().setStyleName('satellite'));
+  await downloadArea(preview, [8.46, 46.48, 8.5, 46.52], 'Marmot valley', 'satellite');
+
+  await restartOffline(preview);
+
+  await centerMap(preview, mirrorLake, 14);
+  await expectColorShare(preview, mirrorLake, LABEL_SIZE, colors.text).toBeGreaterThan(0.02);
+  await centerMap(preview, marmotHut, 14);
+  await expectColorShare(preview, marmotHut, PIN_SIZE, colors.text).toBeGreaterThan(0.05);
+  await expectColorShare(preview, marmotHut, TERRAIN_SIZE, mapColors.ground).toBeLessThan(0.2);
+  await expectColorShare(preview, marmotHut, TERRAIN_SIZE, mapColors.missingTile).toBeLessThan(
+    0.01,
+  );
+});
+
 test('the route and the position draw offline with no area at all', async ({ preview }) => {
   await restartOffline(preview);
 

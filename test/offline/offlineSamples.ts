@@ -7,7 +7,7 @@ import { computeResourceKey } from '@core/tiles/styleResources';
 import { countTilesByAncestor, getTileRange } from '@core/tiles/tileRange';
 
 export const SERVER_URL = 'http://localhost:8080';
-export const REGION_BBOX: Bbox = [8.4, 46.4, 8.7, 46.6];
+const REGION_BBOX: Bbox = [8.4, 46.4, 8.7, 46.6];
 export const AREA_BBOX: Bbox = [8.47, 46.47, 8.54, 46.53];
 export const STYLE_RESOURCE_BYTES = 1_000_000;
 

@@ -1,8 +1,16 @@
+import { jest } from '@jest/globals';
+
 import type { Manifest } from '@core/api/manifest';
 import type { OfflineArea } from '@core/offline/area';
 import { createAreaRepository } from '@data/areaRepository';
+import { createMessagesStore, type MessagesStore } from '@state/messagesStore';
+import { createOfflineStore, type OfflineStore } from '@state/offline/offlineStore';
 
-import { createTestServices, type TestServices } from '../fakes/createTestServices';
+import {
+  createTestServices,
+  terminateProcess,
+  type TestServices,
+} from '../fakes/createTestServices';
 import { COMPLETE_PACK_STATUS } from '../fakes/fakeOfflinePacks';
 import { buildManifest, FEATURES } from './offlineSamples';
 
@@ -30,4 +38,17 @@ export async function storeDoneArea(services: TestServices, area: OfflineArea): 
     status: COMPLETE_PACK_STATUS,
     listener: null,
   });
+}
+
+/** Ends the previous process, and loads and verifies a new store. Needs Jest's fake timers. */
+export async function launchOfflineStore(
+  services: TestServices,
+): Promise<{ store: OfflineStore; messages: MessagesStore }> {
+  jest.clearAllTimers();
+  terminateProcess(services);
+  const messages = createMessagesStore();
+  const store = createOfflineStore(services, { messages });
+  await store.getState().load();
+  await jest.advanceTimersByTimeAsync(10);
+  return { store, messages };
 }

@@ -9,7 +9,7 @@ export const MAX_AREA_BYTES = 250_000_000;
 const zoomSchema = z.int().min(AREA_ZOOM_RANGE.min).max(AREA_ZOOM_RANGE.max);
 
 /** What the hiker chooses to download. */
-export const areaSelectionSchema = z.object({
+const areaSelectionSchema = z.object({
   bbox: bboxSchema.refine(
     ([west, south, east, north]) => west < east && south < north,
     'bbox must have west < east and south < north',

@@ -1,4 +1,4 @@
-import type { Bbox } from '@core/models/geo';
+import type { Bbox, MapStyleName } from '@core/models/geo';
 
 import type { PreviewDriver } from './PreviewDriver';
 
@@ -8,19 +8,20 @@ export async function openNewArea(preview: PreviewDriver, bbox: Bbox, name: stri
   await preview.waitForText(name);
 }
 
-/** Queues a topo area without showing it on a map, and waits until it is done. */
+/** Queues an area without showing it on a map, and waits until it is done. */
 export async function downloadArea(
   preview: PreviewDriver,
   bbox: Bbox,
   name: string,
+  style: MapStyleName = 'topo',
 ): Promise<void> {
   await preview.evaluate(
     async ({ services, stores }, area) => {
-      const selection = { bbox: area.bbox, style: 'topo', minZoom: 10, maxZoom: 16 } as const;
+      const selection = { bbox: area.bbox, style: area.style, minZoom: 10, maxZoom: 16 } as const;
       const manifest = await services.remoteApi.getManifest();
       await stores.offline.getState().createArea(area.name, selection, manifest);
     },
-    { bbox, name },
+    { bbox, name, style },
   );
   await preview.page.waitForFunction(
     () => window.preview.stores.offline.getState().areas[0]?.state === 'done',
