@@ -22,7 +22,7 @@ async function runSimulation({ hiker }: PreviewServices): Promise<never> {
 }
 
 async function startPreview(): Promise<void> {
-  applyPageParameters();
+  await applyPageParameters();
   const services = createPreviewServices(getServerUrl());
   applyConditions(services);
   await persistDevice(services);

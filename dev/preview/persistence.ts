@@ -4,9 +4,10 @@ import type { GeometryPoint } from '@core/models/geo';
 import type { StandInDevice } from '@dev/stand-ins/createStandInDevice';
 import type { StandInDisk } from '@dev/stand-ins/StandInDisk';
 
+import { conditionsStore } from './conditions';
+
 const PROGRESS_KEY = 'preview-progress';
 const PATH_KEY = 'preview-path';
-const RESET_KEY = 'preview-reset';
 
 interface Progress {
   nowMs: number;
@@ -47,17 +48,13 @@ async function persistHiker({ clock, hiker }: StandInDevice): Promise<void> {
 
 /** Restores the disk, the clock and the hiker, and keeps them for the next page load. */
 export async function persistDevice(device: StandInDevice): Promise<void> {
-  if (localStorage.getItem(RESET_KEY) !== null) {
-    localStorage.clear();
-    for (const { name } of await indexedDB.databases()) if (name) indexedDB.deleteDatabase(name);
-  }
   await Promise.all([persistDisk(device.storage, 'storage'), persistDisk(device.files, 'files')]);
   await persistHiker(device);
 }
 
-/** Erases the phone. The next page load does the work, when nothing has a database open. */
-export function eraseDevice(): void {
+/** Deletes everything stored. Call it before any database is opened. */
+export async function eraseDevice(): Promise<void> {
   localStorage.clear();
-  localStorage.setItem(RESET_KEY, 'true');
-  location.assign('/');
+  conditionsStore.setState(conditionsStore.getInitialState());
+  for (const { name } of await indexedDB.databases()) if (name) indexedDB.deleteDatabase(name);
 }

@@ -1,5 +1,4 @@
-import { cp, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { cp, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { FastifyInstance } from 'fastify';
@@ -13,6 +12,7 @@ import { API_PATHS } from './replies';
 import { createStandInBackend } from './standInBackend';
 import { buildStandInServer } from './standInServer';
 
+const STATIC_DIRECTORY = path.resolve(__dirname, '../../build/stand-in');
 const MANIFEST_PATH = '/manifest.json';
 
 /**
@@ -20,8 +20,8 @@ const MANIFEST_PATH = '/manifest.json';
  * from the real server's code, none of which needs a database.
  */
 export async function buildStandInMapServer(): Promise<FastifyInstance> {
-  const staticDirectory = await mkdtemp(path.join(tmpdir(), 'duskline-stand-in-'));
-  const releaseDirectory = getCurrentReleaseDirectory(staticDirectory);
+  const releaseDirectory = getCurrentReleaseDirectory(STATIC_DIRECTORY);
+  await rm(releaseDirectory, { recursive: true, force: true });
   await cp(path.join(__dirname, 'static'), releaseDirectory, { recursive: true });
   await cp(
     path.join(__dirname, 'replies', MANIFEST_PATH),
@@ -32,9 +32,8 @@ export async function buildStandInMapServer(): Promise<FastifyInstance> {
 
   const apiPaths = API_PATHS.filter((apiPath) => apiPath !== MANIFEST_PATH);
   const server = buildStandInServer(createStandInBackend(), apiPaths);
-  server.addHook('onClose', () => rm(staticDirectory, { recursive: true }));
   await server.register(staticRoutes, {
-    config: readConfig({ STATIC_DIRECTORY: staticDirectory }),
+    config: readConfig({ STATIC_DIRECTORY }),
   });
   return server;
 }

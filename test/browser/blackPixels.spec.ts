@@ -12,9 +12,6 @@ async function computeBlackShare(png: Buffer): Promise<number> {
   return blackCount / (pixels.length / 3);
 }
 
-// At the pixel density of a phone, where antialiased edges take a realistic share.
-test.use({ deviceScaleFactor: 2 });
-
 test('at least 70% of the navigation screen with the topo map is pure black', async ({
   preview,
 }) => {

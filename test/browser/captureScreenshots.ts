@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { chromium, type Browser } from '@playwright/test';
+import { chromium } from '@playwright/test';
 
 import { PHONES } from '@dev/preview/phones';
 
@@ -38,7 +38,7 @@ function reportProblems(label: string, problems: string[]): void {
 }
 
 async function captureVariants(preview: PreviewDriver, state: PreviewState): Promise<void> {
-  await preview.launch();
+  await preview.reset();
   await state.arrange(preview);
   for (const [variant, screenshots] of screenshotsByVariant) {
     await applyVariant(preview, variant);
@@ -50,32 +50,25 @@ async function captureVariants(preview: PreviewDriver, state: PreviewState): Pro
   }
 }
 
-async function captureState(
-  browser: Browser,
-  addresses: PreviewAddresses,
-  state: PreviewState,
-): Promise<void> {
+async function captureState(preview: PreviewDriver, state: PreviewState): Promise<void> {
   console.log(state.name);
-  const page = await browser.newPage({
-    ...CONTEXT_OPTIONS,
-    deviceScaleFactor: Number(options.scale),
-  });
-  const preview = new PreviewDriver(page, addresses);
   try {
     await captureVariants(preview, state);
   } catch (error) {
     const filePath = getFilePath('failed', state);
-    await page.screenshot({ path: filePath });
+    await preview.page.screenshot({ path: filePath });
     reportProblems(`failed, see ${filePath}`, [String(error)]);
   }
   reportProblems('console', preview.consoleMessages);
-  await page.close();
 }
 
 async function captureStates(addresses: PreviewAddresses): Promise<void> {
   const browser = await chromium.launch(getLaunchOptions());
   try {
-    for (const state of states) await captureState(browser, addresses, state);
+    const deviceScaleFactor = Number(options.scale);
+    const page = await browser.newPage({ ...CONTEXT_OPTIONS, deviceScaleFactor });
+    const preview = new PreviewDriver(page, addresses);
+    for (const state of states) await captureState(preview, state);
   } finally {
     await browser.close();
   }

@@ -1,16 +1,32 @@
 import { defineConfig } from '@playwright/test';
 
-import { CONTEXT_OPTIONS, getLaunchOptions } from './harness/chromium';
+import { getLaunchOptions } from './harness/chromium';
+
+const PIXEL_TESTS = 'blackPixels.spec.ts';
 
 export default defineConfig({
-  testMatch: '*.spec.ts',
   globalSetup: './harness/globalSetup.ts',
   outputDir: '../../build/browser-tests',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { ...CONTEXT_OPTIONS, launchOptions: getLaunchOptions(), screenshot: 'only-on-failure' },
+  use: { screenshot: 'only-on-failure' },
+  projects: [
+    { name: 'pixels', testMatch: PIXEL_TESTS, use: { launchOptions: getLaunchOptions() } },
+    {
+      name: 'layout',
+      testMatch: '*.spec.ts',
+      testIgnore: PIXEL_TESTS,
+      // Maps load, place their labels and take presses, but stay blank. That halves the CPU time.
+      use: {
+        launchOptions: getLaunchOptions([
+          '--disable-gl-drawing-for-tests',
+          '--disable-gpu-compositing',
+        ]),
+      },
+    },
+  ],
 });

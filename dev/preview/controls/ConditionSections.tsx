@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { STAND_IN_MODES } from '@dev/stand-in-backend/standInBackend';
 import type { LocationAccess } from '@services/location';
 
-import { eraseDevice } from '../persistence';
 import { PHONE_SIZES } from '../phones';
 import { ConditionCheckbox, ConditionSelect } from './ConditionFields';
 
@@ -37,7 +36,7 @@ export function PhoneSection(): ReactElement {
       <ConditionCheckbox name="isDiskFull" label="Fill the disk" />
       <div className="buttons">
         <button onClick={() => location.assign('/')}>Restart the app</button>
-        <button onClick={eraseDevice}>Erase the phone</button>
+        <button onClick={() => location.assign('/?erase')}>Erase the phone</button>
       </div>
     </section>
   );

@@ -1,10 +1,10 @@
-import { mdiWeatherSunsetDown } from '@mdi/js';
 import type { ReactElement } from 'react';
 
+import { colors } from '@core/tokens';
 import type { LockScreenFigure } from '@services/lockScreen';
+import { Icon } from '@ui/Icon';
 
 import type { LockScreenContent } from '../PreviewLockScreen';
-import { SvgIcon } from './SvgIcon';
 
 function Figure({ figure, size }: { figure: LockScreenFigure; size: number }): ReactElement {
   return (
@@ -28,10 +28,7 @@ export function LockScreenCard({ content, nowMs }: LockScreenCardProps): ReactEl
       <div className="row">
         <Figure figure={content.time} size={44} />
         <strong>
-          <span className="accent">
-            <SvgIcon path={mdiWeatherSunsetDown} size={24} />
-          </span>{' '}
-          {sunset}
+          <Icon name="weather-sunset-down" size={24} color={colors.accent} /> {sunset}
         </strong>
       </div>
       {notice !== null && <strong className="accent">{notice}</strong>}

@@ -1,15 +1,15 @@
 import './phoneOverlay.css';
 
-import { mdiAirplane, mdiBattery80, mdiSignalCellular3 } from '@mdi/js';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+
+import { Icon } from '@ui/Icon';
 
 import { conditionsStore } from '../conditions';
 import { PHONES } from '../phones';
 import type { PreviewContext } from '../previewContext';
 import { LockScreenCard } from './LockScreenCard';
-import { SvgIcon } from './SvgIcon';
 
 /** The status bar, the home indicator and the lock screen. */
 export function PhoneOverlay({ services }: Pick<PreviewContext, 'services'>): ReactElement {
@@ -40,8 +40,8 @@ export function PhoneOverlay({ services }: Pick<PreviewContext, 'services'>): Re
       <div className="status-bar" aria-hidden>
         <span>{!isLocked && time}</span>
         <span>
-          <SvgIcon path={isOnline ? mdiSignalCellular3 : mdiAirplane} size={18} />
-          <SvgIcon path={mdiBattery80} size={18} />
+          <Icon name={isOnline ? 'signal-cellular-3' : 'airplane'} size={18} />
+          <Icon name="battery-80" size={18} />
         </span>
       </div>
       {PHONES[phoneSize].hasIsland && <div className="island" />}

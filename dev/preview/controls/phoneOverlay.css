@@ -89,10 +89,6 @@
   justify-content: space-between;
 }
 
-.lock-card svg {
-  vertical-align: -5px;
-}
-
 .lock-card .accent {
   color: #ffb000;
 }

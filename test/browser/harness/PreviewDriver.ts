@@ -67,12 +67,25 @@ export class PreviewDriver {
     });
   }
 
-  /** Launches the app on the Map tab. A second call restarts it with the same stored data. */
-  async launch(): Promise<void> {
-    const { previewUrl, serverUrl } = this.addresses;
+  /** Launches the app on an empty phone. A reused page loads faster, as its code is compiled. */
+  async reset(): Promise<void> {
+    const { width, height } = PHONES['390x844'];
+    await this.page.unrouteAll({ behavior: 'ignoreErrors' });
+    await this.page.setViewportSize({ width, height });
     // Metro's sockets stay unconnected, so that Fast Refresh cannot change a running page.
     await this.page.routeWebSocket(/./, () => undefined);
-    const url = new URL('/?timeMultiplier=0', previewUrl);
+    this.consoleMessages.length = 0;
+    await this.loadPage('/?erase&timeMultiplier=0');
+  }
+
+  /** Restarts the app on the Map tab, with its stored data. */
+  async launch(): Promise<void> {
+    await this.loadPage('/');
+  }
+
+  private async loadPage(pathAndQuery: string): Promise<void> {
+    const { previewUrl, serverUrl } = this.addresses;
+    const url = new URL(pathAndQuery, previewUrl);
     if (serverUrl) url.searchParams.set('server', serverUrl);
 
     const bundleResponse = this.page.waitForResponse(

@@ -1,14 +1,22 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { CONTEXT_OPTIONS } from './chromium';
 import { PreviewDriver } from './PreviewDriver';
 
 /** Provides the launched app on an empty phone, and fails a test that prints a console warning. */
-export const test = baseTest.extend<{ preview: PreviewDriver }>({
-  async preview({ page }, runTest) {
-    const { PREVIEW_URL: previewUrl = '', SERVER_URL: serverUrl } = process.env;
-    const preview = new PreviewDriver(page, { previewUrl, serverUrl });
-    await preview.launch();
-    await runTest(preview);
-    expect(preview.consoleMessages).toEqual([]);
+export const test = baseTest.extend<{ preview: PreviewDriver }, { workerDriver: PreviewDriver }>({
+  workerDriver: [
+    async ({ browser }, runTests) => {
+      const { PREVIEW_URL: previewUrl = '', SERVER_URL: serverUrl } = process.env;
+      const page = await browser.newPage(CONTEXT_OPTIONS);
+      await runTests(new PreviewDriver(page, { previewUrl, serverUrl }));
+      await page.close();
+    },
+    { scope: 'worker' },
+  ],
+  async preview({ workerDriver }, runTest) {
+    await workerDriver.reset();
+    await runTest(workerDriver);
+    expect(workerDriver.consoleMessages).toEqual([]);
   },
 });
