@@ -42,6 +42,13 @@ describe('classifyWay', () => {
     assert.equal(classifyWay({ highway: 'path', via_ferrata_scale: '2' })?.wayClass, 'via_ferrata');
   });
 
+  it('treats steps that are named as a via ferrata as one', () => {
+    assert.equal(
+      classifyWay({ highway: 'steps', name: 'Via Ferrata Bony' })?.wayClass,
+      'via_ferrata',
+    );
+  });
+
   it('ignores a one-way restriction for vehicles', () => {
     assert.equal(classifyWay({ highway: 'residential', oneway: 'yes' })?.direction, 'both');
   });

@@ -53,6 +53,19 @@ function isTagSet(value: string | undefined): boolean {
   return value !== undefined && value !== 'no';
 }
 
+/** The map applies the same rule, in import/osm/classifyFeatures.sql. */
+function isViaFerrata({
+  highway,
+  name = '',
+  route,
+  via_ferrata_scale: grade = '0',
+}: OsmTags): boolean {
+  // Some are mapped as plain steps or paths, and only their name tells.
+  const isNamedSo = (highway === 'path' || highway === 'steps') && /^v[ií]a ferra[td]a/i.test(name);
+  // Grade 0 is a trail with a handrail, which needs no equipment.
+  return grade !== '0' || route === 'via_ferrata' || isNamedSo;
+}
+
 function readSurface(tags: OsmTags, wayClass: WayClass): keyof Surface {
   const [material = ''] = (tags.surface ?? '').split(/[:;]/);
   const surface =
@@ -93,9 +106,7 @@ export function classifyWay(tags: OsmTags): WayProfile | null {
   const isPermitted = readFootAccess(tags) ?? tags.motorroad !== 'yes';
   if (highwayClass === undefined || !isPermitted) return null;
 
-  // Grade 0 is a trail with a handrail, which needs no equipment.
-  const isViaFerrata = (tags.via_ferrata_scale ?? '0') !== '0' || tags.route === 'via_ferrata';
-  const wayClass = isViaFerrata ? 'via_ferrata' : highwayClass;
+  const wayClass = isViaFerrata(tags) ? 'via_ferrata' : highwayClass;
   return {
     wayClass,
     surface: readSurface(tags, wayClass),

@@ -20,9 +20,14 @@ export interface QueryMatcher {
   words: TokenMatcher[];
 }
 
+/** A number that differs by a digit, as in `GR 11` and `GR 1`, is another trail and no typo. */
+function canHaveTypo(token: string): boolean {
+  return token.length >= MIN_TYPO_TOKEN_LENGTH && !/\d/.test(token);
+}
+
 /** Returns the prefixes within one deletion, transposition, replacement or insertion of `token`. */
 export function listTypoVariants(token: string, alphabet = LETTERS): string[] {
-  if (token.length < MIN_TYPO_TOKEN_LENGTH) return [token];
+  if (!canHaveTypo(token)) return [token];
   const variants = new Set<string>();
   for (let index = 0; index < token.length; index++) {
     const head = token.slice(0, index);
@@ -41,7 +46,7 @@ function buildExactToken(token: string): TokenMatcher {
 }
 
 function buildTypoToken(token: string): TokenMatcher {
-  if (token.length < MIN_TYPO_TOKEN_LENGTH) return buildExactToken(token);
+  if (!canHaveTypo(token)) return buildExactToken(token);
   // One edit cannot change the text both before and after the middle character.
   const middle = Math.floor((token.length - 1) / 2);
   return {

@@ -17,6 +17,8 @@ const REGION: TestRegion = {
     createWay({ name: 'Camí del Riu' }, [700, 0], [900, 0]),
   ],
   nodes: [
+    { point: [50, 100], kind: 'trail', tags: { name: 'Senda Pirenaica', ref: 'GR 11' } },
+    { point: [60, 100], kind: 'trail', tags: { name: 'GR 12' } },
     { point: [100, 100], kind: 'hut', tags: { name: 'Refugi de Comapedrosa' } },
     { point: [200, 100], kind: 'peak', tags: { name: 'Großglockner' } },
     { point: [300, 100], kind: 'peak', tags: { name: 'Matterhorn', 'name:it': 'Cervino' } },
@@ -54,10 +56,12 @@ describe('searchPlaces', () => {
   const matchCases = [
     ['the start of a later word', 'comap', 'Refugi de Comapedrosa'],
     ['words with one left out', 'refugi coma', 'Refugi de Comapedrosa'],
+    ['a name with a word added', 'comapedrosa hut', 'Refugi de Comapedrosa'],
     ['a compound typed as two words', 'coma pedrosa', 'Refugi de Comapedrosa'],
     ['another case and spelling of ß', 'GROSSGLOCKNER', 'Großglockner'],
     ['a name in Cyrillic', 'муса', 'Мусала'],
     ['a name in another language', 'cervino', 'Matterhorn'],
+    ['a trail by its number', 'gr11', 'Senda Pirenaica'],
     ['a missing letter', 'materhorn', 'Matterhorn'],
     ['an extra letter', 'mattterhorn', 'Matterhorn'],
     ['a wrong letter', 'natterhorn', 'Matterhorn'],

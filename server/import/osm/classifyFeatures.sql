@@ -23,6 +23,7 @@ SELECT id, osm_type, osm_id, tags, ST_Dimension(geom) AS dimension, ST_Transform
   coalesce(
     tags ->> 'highway' = 'via_ferrata'
     OR tags ->> 'route' = 'via_ferrata'
+    OR (tags ->> 'highway' IN ('path', 'steps') AND tags ->> 'name' ~* '^v[ií]a ferra[td]a')
     OR (tags ? 'highway' AND tags ->> 'via_ferrata_scale' <> '0'),
     false
   ) AS is_via_ferrata

@@ -24,7 +24,7 @@ const IMPORTANCE_BY_PLACE_TAG = new Map([
 const WIKIPEDIA_BONUS = 0.1;
 const ALTERNATIVE_NAME_PENALTY = 0.1;
 const ALTERNATIVE_NAME_KEYS = [
-  ...['alt_name', 'loc_name', 'official_name', 'short_name'],
+  ...['alt_name', 'loc_name', 'official_name', 'short_name', 'ref'],
   ...['en', 'de', 'fr', 'it', 'es'].map((language) => `name:${language}`),
 ];
 
