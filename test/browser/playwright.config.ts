@@ -2,7 +2,8 @@ import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './harness/chromium';
 
-const PIXEL_TESTS = 'blackPixels.spec.ts';
+/** Tests that read the pixels of the map. */
+const PIXEL_TESTS = ['blackPixels.spec.ts', 'offlineMap.spec.ts'];
 
 export default defineConfig({
   globalSetup: './harness/globalSetup.ts',

@@ -87,7 +87,7 @@ function MapOverlay({ id, anchor, data, layers }: Overlay): null {
 export function createFakeMap(): FakeMap {
   const views: FakeMapView[] = [];
 
-  function MapView(props: MapViewProps) {
+  function MapView({ ref, children, ...props }: MapViewProps) {
     const [view] = useState(() => new FakeMapView(props));
 
     useEffect(() => view.setProps(props));
@@ -99,7 +99,7 @@ export function createFakeMap(): FakeMap {
     }, [view]);
 
     useImperativeHandle(
-      props.ref,
+      ref,
       () => ({
         moveCamera(target) {
           view.cameraMoves.push(target);
@@ -109,7 +109,7 @@ export function createFakeMap(): FakeMap {
       [view],
     );
 
-    return createElement(ViewContext, { value: view }, props.children);
+    return createElement(ViewContext, { value: view }, children);
   }
 
   function getView(): FakeMapView {

@@ -7,7 +7,8 @@ import { PreviewDriver } from './PreviewDriver';
 export const test = baseTest.extend<{ preview: PreviewDriver }, { workerDriver: PreviewDriver }>({
   workerDriver: [
     async ({ browser }, runTests) => {
-      const { PREVIEW_URL: previewUrl = '', SERVER_URL: serverUrl } = process.env;
+      const previewUrl = process.env.PREVIEW_URL!;
+      const serverUrl = process.env.SERVER_URL;
       const page = await browser.newPage(CONTEXT_OPTIONS);
       await runTests(new PreviewDriver(page, { previewUrl, serverUrl }));
       await page.close();
