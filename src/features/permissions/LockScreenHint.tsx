@@ -7,12 +7,8 @@ import { useAppStore } from '@state/StoresContext';
 import { Notice } from '@ui/Notice';
 import { SecondaryButton } from '@ui/SecondaryButton';
 
+import { LOCK_SCREEN_HINTS } from './permissionIssues';
 import { useOpenSettings } from './useOpenSettings';
-
-const HINTS = {
-  ios: 'Allow Live Activities to see your hike on the lock screen.',
-  android: 'Allow notifications to see your hike on the lock screen.',
-};
 
 /** Appears when the lock-screen setting is on and the system does not permit the display. */
 export function LockScreenHint(): ReactElement | null {
@@ -24,7 +20,7 @@ export function LockScreenHint(): ReactElement | null {
   if (!isEnabled || isPermitted) return null;
   return (
     <View style={styles.hint}>
-      <Notice text={HINTS[platform]} />
+      <Notice text={LOCK_SCREEN_HINTS[platform]} />
       <SecondaryButton label="Open settings" icon="cog-outline" onPress={() => openSettings()} />
     </View>
   );

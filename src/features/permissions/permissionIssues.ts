@@ -93,3 +93,8 @@ export const ISSUE_TEXTS: Record<PermissionIssue, IssueText> = {
     },
   },
 };
+
+export const LOCK_SCREEN_HINTS: Record<SystemService['platform'], string> = {
+  ios: 'Allow Live Activities to see your hike on the lock screen.',
+  android: 'Allow notifications to see your hike on the lock screen.',
+};

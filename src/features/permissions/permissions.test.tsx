@@ -77,6 +77,15 @@ describe('Start', () => {
     expect(isHiking()).toBe(false);
   });
 
+  it('begins with a hint when the lock screen is not permitted', async () => {
+    services.lockScreen.hasPermission = false;
+
+    await launchAndPressStart();
+
+    expect(isHiking()).toBe(true);
+    expect(screen.getByText(/Allow Live Activities/)).toBeOnTheScreen();
+  });
+
   it('explains background location before it prompts', async () => {
     services.location.backgroundPermission.status = 'undetermined';
     await launchAndPressStart();

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 
 import type { SessionRoute } from '@core/session/session';
+import { useServices } from '@services/ServicesContext';
 import type { Permissions } from '@state/permissionsStore';
 import { useStores } from '@state/StoresContext';
 
@@ -8,6 +9,7 @@ import {
   findLocationIssue,
   findStartIssue,
   isOptionalIssue,
+  LOCK_SCREEN_HINTS,
   type PermissionIssue,
 } from './permissionIssues';
 import { PermissionSheet } from './PermissionSheet';
@@ -26,9 +28,17 @@ interface StartHike {
 }
 
 export function useStartHike(): StartHike {
-  const { permissions, session } = useStores();
+  const { platform } = useServices().system;
+  const { messages, permissions, session, settings } = useStores();
   const [blockedStart, setBlockedStart] = useState<BlockedStart | null>(null);
   const isCheckingRef = useRef(false);
+
+  async function beginSession(route: SessionRoute | null): Promise<void> {
+    await session.getState().startSession(route);
+    if (settings.getState().settings.lockScreen && !permissions.getState().isLockScreenPermitted) {
+      messages.getState().showMessage(LOCK_SCREEN_HINTS[platform]);
+    }
+  }
 
   async function checkReadiness(
     route: SessionRoute | null,
@@ -45,7 +55,7 @@ export function useStartHike(): StartHike {
 
     const issue = findStartIssue(permissions.getState(), skippedIssues);
     setBlockedStart(issue && { route, issue, skippedIssues });
-    if (issue === null) await session.getState().startSession(route);
+    if (issue === null) await beginSession(route);
     isCheckingRef.current = false;
   }
 

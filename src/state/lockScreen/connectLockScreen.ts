@@ -63,5 +63,8 @@ export function connectLockScreen(
 
   stores.session.subscribe(updateDisplay);
   stores.settings.subscribe(updateDisplay);
-  updateDisplay();
+
+  // A headless launch is about to apply new fixes, which an update now would hold back for 15 s.
+  const awaitsFixes = stores.session.getState().session !== null && !system.isForeground.getValue();
+  if (!awaitsFixes) updateDisplay();
 }
