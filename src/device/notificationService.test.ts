@@ -72,10 +72,10 @@ describe('createNotificationService', () => {
     });
   });
 
-  it.each([
+  it.each<[LocalNotification['id'], boolean]>([
     ['sunset', true],
     ['off-route', false],
-  ] as const)('reports %s as scheduled: %p', async (id, expected) => {
+  ])('reports %s as scheduled: %p', async (id, expected) => {
     library.getAllScheduledNotificationsAsync.mockResolvedValue([
       { identifier: 'sunset' } as never,
     ]);

@@ -12,10 +12,10 @@ const FIX_TIME_MS = new Date(2027, 8, 12, 16, 5).getTime();
 const FIX: TrackPoint = { t: FIX_TIME_MS, lat: -49.3315, lon: -72.8863, acc: 7.2 };
 
 describe('buildPositionMessage', () => {
-  it.each([
+  it.each<['ios' | 'android', string]>([
     ['ios', 'https://maps.apple.com/?ll=-49.33150,-72.88630&q=My%20position'],
     ['android', 'https://www.google.com/maps/search/?api=1&query=-49.33150,-72.88630'],
-  ] as const)('has decimal points and both minus signs in the text and the %s link', (os, link) => {
+  ])('has decimal points and both minus signs in the text and the %s link', (os, link) => {
     expect(buildPositionMessage(FIX, FIX_TIME_MS, os)).toBe(
       `My position: -49.33150, -72.88630 (±8 m) at 16:05\n${link}`,
     );

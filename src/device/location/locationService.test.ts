@@ -50,12 +50,12 @@ beforeEach(() => {
 });
 
 describe('fixes', () => {
-  it.each([
+  it.each<['ios' | 'android', 'task' | 'watcher', number]>([
     ['android', 'watcher', 1600],
     ['android', 'task', 1600],
     ['ios', 'task', 1600],
     ['ios', 'watcher', 1650],
-  ] as const)('converts 1,650 m from the %s %s to %i m', async (platform, source, expectedM) => {
+  ])('converts 1,650 m from the %s %s to %i m', async (platform, source, expectedM) => {
     jest.replaceProperty(Platform, 'OS', platform);
     const deliver = source === 'task' ? deliverToTask : deliverToWatcher;
 
@@ -64,10 +64,10 @@ describe('fixes', () => {
     expect(fix?.ele).toBeCloseTo(expectedM, 0);
   });
 
-  it.each([
+  it.each<['ios' | 'android', Partial<Location.LocationObjectCoords>]>([
     ['android', { altitude: 0, altitudeAccuracy: 0 }],
     ['ios', { altitude: 12, altitudeAccuracy: -1 }],
-  ] as const)('has no elevation when %s marks the altitude as missing', async (os, coords) => {
+  ])('has no elevation when %s marks the altitude as missing', async (os, coords) => {
     jest.replaceProperty(Platform, 'OS', os);
 
     expect(await deliverToTask(createLocation(coords))).toEqual([

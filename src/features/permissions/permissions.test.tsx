@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from '@jest/globals';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import type { LocationAccess } from '@services/location';
 import { createTestServices, type TestServices } from '@test/fakes/createTestServices';
 import { renderApp, type TestApp } from '@test/renderApp';
 
@@ -42,11 +43,11 @@ describe('Start', () => {
     expect(isHiking()).toBe(true);
   });
 
-  it.each([
+  it.each<[LocationAccess, string]>([
     ['denied', 'Location is off'],
     ['approximate', 'Precise location is off'],
     ['disabled', 'Location services are off'],
-  ] as const)('is blocked when location access is %s', async (access, title) => {
+  ])('is blocked when location access is %s', async (access, title) => {
     services.location.access.status = access;
 
     await launchAndPressStart();

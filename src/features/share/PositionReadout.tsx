@@ -53,6 +53,6 @@ export function PositionReadout({ fix }: { fix: TrackPoint }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  degrees: { fontVariant: ['tabular-nums'] },
+  degrees: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
   figures: { paddingVertical: spacing.xs },
 });
