@@ -53,18 +53,25 @@ function StartAtPositionButton(): ReactElement {
 }
 
 interface DraftSheetProps {
+  /** The list takes as much of the screen as it needs. */
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
   onWaypointPress: (waypointId: string) => void;
   onCompute: () => void;
 }
 
 /** The ordered waypoints, the round-trip toggle and Compute. */
-export function DraftSheet({ onWaypointPress, onCompute }: DraftSheetProps): ReactElement {
+export function DraftSheet({
+  isExpanded,
+  onExpandedChange,
+  onWaypointPress,
+  onCompute,
+}: DraftSheetProps): ReactElement {
   const draft = useAppStore('planner', (state) => state.draft);
   const isComputing = useAppStore('planner', (state) => state.computation.status === 'pending');
   const setRoundTrip = useAppStore('planner', (state) => state.setRoundTrip);
   const clearDraft = useAppStore('planner', (state) => state.clearDraft);
   const savedName = useSavedRouteName();
-  const [isExpanded, setIsExpanded] = useState(false);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const waypointCount = draft.waypoints.length;
 
@@ -78,7 +85,7 @@ export function DraftSheet({ onWaypointPress, onCompute }: DraftSheetProps): Rea
           icon={isExpanded ? 'chevron-down' : 'chevron-up'}
           label={isExpanded ? 'Show more of the map' : 'Show more waypoints'}
           isPlain
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => onExpandedChange(!isExpanded)}
         />
       )}
       {waypointCount > 0 && (
@@ -114,7 +121,7 @@ export function DraftSheet({ onWaypointPress, onCompute }: DraftSheetProps): Rea
       header={header}
       footer={footer}
       hasOwnScroll
-      onSwipe={(direction) => setIsExpanded(direction === 'up')}
+      onSwipe={(direction) => onExpandedChange(direction === 'up')}
     >
       <WaypointList isExpanded={isExpanded} onWaypointPress={onWaypointPress} />
       {isConfirmingClear && (

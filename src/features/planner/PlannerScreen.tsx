@@ -22,6 +22,7 @@ import { PlannerMap } from './PlannerMap';
 import { ResultSheet } from './ResultSheet';
 import { useMyPosition } from './useMyPosition';
 import { usePlanResult } from './usePlanResult';
+import { COLLAPSED_ROW_COUNT } from './WaypointList';
 import { WaypointSheet } from './WaypointSheet';
 
 function toGeometryPoint({ lat, lon }: LatLon): GeometryPoint {
@@ -38,6 +39,7 @@ export function PlannerScreen(): ReactElement {
   const getMyPosition = useMyPosition();
   const [selectedWaypointId, setSelectedWaypointId] = useState<string | null>(null);
   const [selectedM, setSelectedM] = useState<number | null>(null);
+  const [isExpansionRequested, setIsExpansionRequested] = useState(false);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   // A touch on the map frees the camera, so that the map does not move under the finger.
   const [isCameraFree, setIsCameraFree] = useState(false);
@@ -47,6 +49,9 @@ export function PlannerScreen(): ReactElement {
   const selectedWaypoint = waypoints.find(({ id }) => id === selectedWaypointId);
   const selectedPosition = selectedPlace ?? selectedWaypoint;
   const shownRoute = isShown ? route : null;
+  const isExpanded = isExpansionRequested && waypoints.length > COLLAPSED_ROW_COUNT;
+  // The result and the expanded list need the room that these controls take.
+  const hasMapControls = !isShown && !isExpanded;
   const focusPoints = useMemo(() => {
     if (isCameraFree) return [];
     if (selectedPosition) return [toGeometryPoint(selectedPosition)];
@@ -116,7 +121,14 @@ export function PlannerScreen(): ReactElement {
         />
       );
     }
-    return <DraftSheet onWaypointPress={focusWaypoint} onCompute={computeAndFit} />;
+    return (
+      <DraftSheet
+        isExpanded={isExpanded}
+        onExpandedChange={setIsExpansionRequested}
+        onWaypointPress={focusWaypoint}
+        onCompute={computeAndFit}
+      />
+    );
   }
 
   const editingButtons = [
@@ -134,9 +146,9 @@ export function PlannerScreen(): ReactElement {
     <>
       <MapLayout
         topLeft={<IconButton icon="arrow-left" label="Back" onPress={goBack} />}
-        rail={isShown ? [] : editingButtons}
-        bottomLeft={isShown ? undefined : <ScaleBar viewport={viewport} />}
-        bottomRight={isShown ? undefined : <CreditsButton />}
+        rail={hasMapControls ? editingButtons : []}
+        bottomLeft={hasMapControls && <ScaleBar viewport={viewport} />}
+        bottomRight={hasMapControls && <CreditsButton />}
         sheet={renderSheet()}
       >
         <PlannerMap

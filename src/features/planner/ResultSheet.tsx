@@ -35,7 +35,7 @@ function SelectedPointText({
   if (elevationM === null) return null;
   return (
     <AppText variant="label" isAccent style={styles.selectedPoint}>
-      {`${formatLengthText(elevationM)} at ${formatDistanceText(alongM)}`}
+      {`${formatLengthText(elevationM)} · ${formatDistanceText(alongM)}`}
     </AppText>
   );
 }

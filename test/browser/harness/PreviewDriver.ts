@@ -85,6 +85,9 @@ export class PreviewDriver {
 
   private async loadPage(pathAndQuery: string): Promise<void> {
     const { previewUrl, serverUrl } = this.addresses;
+    // expo-router remounts its screens when the browser takes over 100 ms to go back, as it can
+    // under load. A phone has no browser history, so the tests do without it.
+    await this.page.addInitScript('history.go = () => undefined');
     const url = new URL(pathAndQuery, previewUrl);
     if (serverUrl) url.searchParams.set('server', serverUrl);
 
