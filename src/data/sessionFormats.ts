@@ -18,17 +18,19 @@ const trackPointSchema = latLonSchema.extend({
   acc: nonNegativeSchema,
 });
 
+const effortSchema = z.object({
+  movingS: nonNegativeSchema,
+  distanceM: nonNegativeSchema,
+  ascentM: nonNegativeSchema,
+  descentM: nonNegativeSchema,
+});
+
 const stepSchema = latLonSchema.extend({
   t: timeSchema,
   alongM: nonNegativeSchema.nullable(),
   levelM: z.number().nullable(),
   activeS: nonNegativeSchema,
-  total: z.object({
-    movingS: nonNegativeSchema,
-    distanceM: nonNegativeSchema,
-    ascentM: nonNegativeSchema,
-    descentM: nonNegativeSchema,
-  }),
+  total: effortSchema,
 });
 
 const progressSchema = z.object({
@@ -60,6 +62,8 @@ const snapshotSchema: z.ZodType<SnapshotRecord> = z.object({
   endedAtMs: timeSchema.nullable(),
   snowType: snowTypeSchema,
   turnedBackAtMs: timeSchema.nullable(),
+  isRouteReversed: z.boolean(),
+  approach: effortSchema.nullable(),
   sunsetNotification: z.enum(['none', 'scheduled', 'sent']),
   lastFix: trackPointSchema.nullable(),
   position: trackPointSchema.nullable(),

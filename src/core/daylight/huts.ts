@@ -7,7 +7,7 @@ import type { Place } from '../models/place';
 import { computeMovingTimeS, type PaceModel } from '../pace/pace';
 import { cacheByIdentity } from '../route/cacheByIdentity';
 import { findPasses } from '../route/passes';
-import { measureSection, type RouteProfile } from '../route/profile';
+import { extendSection, measureSection, type RouteProfile } from '../route/profile';
 
 /** A hut stands beside its trail, and the map gives its centre. */
 const ON_ROUTE_DISTANCE_M = 75;
@@ -29,7 +29,7 @@ const COMPASS_DIRECTIONS = [
 export interface RouteHut {
   place: Place;
   direction: 'ahead' | 'back' | 'here';
-  /** Moving time along the route. */
+  /** Moving time back to the route and along it. */
   durationS: number;
 }
 
@@ -38,6 +38,13 @@ export interface OffRouteHut {
   place: Place;
   straightLineM: number;
   compassDirection: (typeof COMPASS_DIRECTIONS)[number];
+}
+
+interface RoutePosition {
+  profile: RouteProfile;
+  progressM: number;
+  /** Distance from the hiker to the route. */
+  offsetM: number;
 }
 
 interface HutPass {
@@ -57,17 +64,18 @@ const getHutPasses = cacheByIdentity((profile: RouteProfile) =>
 
 /** Returns the hut on the route that is quickest to reach from `progressM`, ahead or behind. */
 export function findQuickestRouteHut(
-  profile: RouteProfile,
-  progressM: number,
+  { profile, progressM, offsetM }: RoutePosition,
   huts: readonly Place[],
   model: PaceModel,
 ): RouteHut | null {
   const routeHuts = getHutPasses(profile)(huts).map(({ place, alongM }): RouteHut => {
-    const durationS = computeMovingTimeS(measureSection(profile, progressM, alongM), model);
-    if (Math.abs(alongM - progressM) <= AT_HUT_DISTANCE_M) {
+    const way = extendSection(measureSection(profile, progressM, alongM), { gapM: offsetM });
+    const durationS = computeMovingTimeS(way, model);
+    const isBesideRoute = offsetM <= ON_ROUTE_DISTANCE_M + AT_HUT_DISTANCE_M;
+    if (isBesideRoute && Math.abs(alongM - progressM) <= AT_HUT_DISTANCE_M) {
       return { place, durationS, direction: 'here' };
     }
-    return { place, durationS, direction: alongM > progressM ? 'ahead' : 'back' };
+    return { place, durationS, direction: alongM >= progressM ? 'ahead' : 'back' };
   });
   return least(routeHuts, ({ durationS }) => durationS) ?? null;
 }

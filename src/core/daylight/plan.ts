@@ -1,12 +1,11 @@
 import type { Place } from '../models/place';
-import { computeTimeWithBreaksS } from '../pace/pace';
-import { cacheByIdentity } from '../route/cacheByIdentity';
-import { getRouteProfile, measureSection, type Section } from '../route/profile';
+import { computeTimeWithBreaksS, type Effort } from '../pace/pace';
+import { OFF_ROUTE_DISTANCE_M } from '../route/matching';
+import { extendSection, measureSection, type Section } from '../route/profile';
 import { endsAtStart } from '../route/sampling';
+import { measureRetrace } from '../session/retrace';
 import type { Session } from '../session/session';
 import { getRemainingS, type NavigationStatus, type RouteStatus } from '../session/status';
-import { listTrackPoints, type RecordedTrack } from '../session/track';
-import { buildRecordedShape } from '../session/trackShape';
 import { canTurnBack } from '../session/turnBack';
 import { getDaylightDeadlineMs } from '../sunset/sun';
 import {
@@ -38,47 +37,77 @@ export interface WayBack extends Section {
 export interface DaylightPlan {
   /** The arrival if the hiker walks on from now; `null` without a route, and after arrival. */
   arrivalMs: number | null;
-  /** `null` after "Turn back", and with neither a route nor a recorded track. */
+  /** `null` after "Turn back", at the end of a loop, and while there is nothing to retrace. */
   wayBack: WayBack | null;
   routeHut: RouteHut | null;
   offRouteHut: OffRouteHut | null;
 }
 
-const measureTrackInReverse = cacheByIdentity((track: RecordedTrack): Section => {
-  const profile = getRouteProfile(buildRecordedShape(listTrackPoints(track)));
-  return measureSection(profile, profile.lengthM, 0);
-});
+type WayBackOptions = Pick<WayBack, 'limit' | 'isGoingOnQuicker'> & { section: Section };
 
-function findRouteLimit(
-  route: RouteStatus,
-  { nowMs, pace }: NavigationStatus,
-  deadlineMs: number,
-): TurnBackLimit {
-  const { profile, progressM } = route;
-  const computeDurationMs = (fromM: number, toM: number): number =>
-    computeTimeWithBreaksS(measureSection(profile, fromM, toM), pace) * 1000;
-  const canReturnFrom = (alongM: number): boolean =>
-    nowMs + computeDurationMs(progressM, alongM) + computeDurationMs(alongM, 0) <= deadlineMs;
-
-  if (endsAtStart(profile)) {
-    if (route.arrivalWithBreaksMs < nowMs + computeDurationMs(progressM, 0))
-      return { kind: 'go-on' };
-    if (route.arrivalWithBreaksMs <= deadlineMs) return { kind: 'not-needed' };
-  }
-  if (!canReturnFrom(progressM)) return { kind: 'now' };
-  if (route.etaKind === 'arrived') {
-    const atMs = deadlineMs - computeDurationMs(progressM, 0);
-    return Number.isFinite(atMs) ? { kind: 'by', atMs } : { kind: 'not-needed' };
-  }
-  if (canReturnFrom(profile.lengthM)) return { kind: 'not-needed' };
-  const turnM = Math.max(progressM, findFurthestAlongM(progressM, profile.lengthM, canReturnFrom));
-  return { kind: 'by', atMs: nowMs + computeDurationMs(progressM, turnM) };
+function reverseEffort({ distanceM, ascentM, descentM }: Effort): Partial<Section> {
+  return { distanceM, ascentM: descentM, descentM: ascentM };
 }
 
-/** Without a route the ground ahead is unknown, so every minute onwards costs a minute back. */
-function findTrackLimit(nowMs: number, spareMs: number): TurnBackLimit {
-  if (spareMs === Infinity) return { kind: 'not-needed' };
-  return spareMs < 0 ? { kind: 'now' } : { kind: 'by', atMs: nowMs + spareMs / 2 };
+/** `approach` is the walk from Start to the route, which every way back ends with. */
+function planRouteReturn(
+  route: RouteStatus,
+  approach: Effort,
+  { nowMs, pace }: NavigationStatus,
+  deadlineMs: number,
+): WayBackOptions {
+  const { profile, progressM } = route;
+  const hasArrived = route.etaKind === 'arrived';
+  const computeDurationMs = (section: Section): number =>
+    computeTimeWithBreaksS(section, pace) * 1000;
+  const computeRouteMs = (toM: number): number =>
+    computeDurationMs(measureSection(profile, progressM, toM));
+  const measureReturn = (fromM: number, toM: number): Section =>
+    extendSection(measureSection(profile, fromM, toM), {
+      ...reverseEffort(approach),
+      gapM: route.offsetM > OFF_ROUTE_DISTANCE_M ? route.offsetM : 0,
+    });
+  const canReturnFrom = (turnM: number): boolean =>
+    nowMs + computeRouteMs(turnM) + computeDurationMs(measureReturn(turnM, 0)) <= deadlineMs;
+
+  const section = measureReturn(progressM, 0);
+  const isGoingOnQuicker = !hasArrived && computeRouteMs(profile.lengthM) < computeRouteMs(0);
+
+  function findLimit(): TurnBackLimit {
+    if (endsAtStart(profile)) {
+      if (isGoingOnQuicker) return { kind: 'go-on' };
+      const finishMs = nowMs + computeDurationMs(measureReturn(progressM, profile.lengthM));
+      if (finishMs <= deadlineMs) return { kind: 'not-needed' };
+    }
+    if (deadlineMs === Infinity) return { kind: 'not-needed' };
+    if (!canReturnFrom(progressM)) return { kind: 'now' };
+    if (hasArrived) return { kind: 'by', atMs: deadlineMs - computeDurationMs(section) };
+    if (canReturnFrom(profile.lengthM)) return { kind: 'not-needed' };
+    const turnM = findFurthestAlongM(progressM, profile.lengthM, canReturnFrom);
+    return { kind: 'by', atMs: nowMs + computeRouteMs(Math.max(progressM, turnM)) };
+  }
+
+  return { section, isGoingOnQuicker, limit: findLimit() };
+}
+
+/** Away from a route the ground ahead is unknown, so every minute onwards costs a minute back. */
+function planTrackReturn(
+  { track }: Session,
+  { route, nowMs, pace }: NavigationStatus,
+  deadlineMs: number,
+): WayBackOptions {
+  // On the way to a route, the track can include the drive from home.
+  const section = route
+    ? extendSection(measureSection(route.profile, 0, 0), reverseEffort(pace.wholeHike))
+    : measureRetrace(track);
+  const spareMs = deadlineMs - nowMs - computeTimeWithBreaksS(section, pace) * 1000;
+
+  function findLimit(): TurnBackLimit {
+    if (spareMs === Infinity) return { kind: 'not-needed' };
+    return spareMs < 0 ? { kind: 'now' } : { kind: 'by', atMs: nowMs + spareMs / 2 };
+  }
+
+  return { section, isGoingOnQuicker: false, limit: findLimit() };
 }
 
 function planWayBack(
@@ -87,22 +116,17 @@ function planWayBack(
   marginMin: number,
 ): WayBack | null {
   const { route, sun, pace, nowMs } = status;
-  if (!sun || !canTurnBack(session)) return null;
-  const section = route
-    ? measureSection(route.profile, route.progressM, 0)
-    : measureTrackInReverse(session.track);
-  const arrivalMs = nowMs + computeTimeWithBreaksS(section, pace) * 1000;
+  const hasFinishedLoop = route?.etaKind === 'arrived' && endsAtStart(route.profile);
+  if (!sun || !canTurnBack(session) || hasFinishedLoop) return null;
+
   const deadlineMs = getDaylightDeadlineMs(sun, marginMin);
-  return {
-    ...section,
-    arrivalMs,
-    isAfterSunset: arrivalMs > getDaylightDeadlineMs(sun, 0),
-    limit: route
-      ? findRouteLimit(route, status, deadlineMs)
-      : findTrackLimit(nowMs, deadlineMs - arrivalMs),
-    isGoingOnQuicker:
-      route !== null && route.etaKind !== 'arrived' && route.arrivalWithBreaksMs < arrivalMs,
-  };
+  const { section, ...advice } =
+    route && session.approach
+      ? planRouteReturn(route, session.approach, status, deadlineMs)
+      : planTrackReturn(session, status, deadlineMs);
+  const arrivalMs = nowMs + computeTimeWithBreaksS(section, pace) * 1000;
+  const isAfterSunset = arrivalMs > getDaylightDeadlineMs(sun, 0);
+  return { ...section, ...advice, arrivalMs, isAfterSunset };
 }
 
 /** The content of the Daylight sheet. */
@@ -114,7 +138,7 @@ export function computeDaylightPlan(
 ): DaylightPlan {
   const { route, pace, nowMs } = status;
   const remainingS = getRemainingS(route);
-  const routeHut = route && findQuickestRouteHut(route.profile, route.progressM, huts, pace);
+  const routeHut = route && findQuickestRouteHut(route, huts, pace);
   return {
     arrivalMs: remainingS === null ? null : nowMs + remainingS * 1000,
     wayBack: planWayBack(session, status, marginMin),

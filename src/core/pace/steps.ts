@@ -12,6 +12,9 @@ const HISTORY_S = PACE_WINDOW_S + 5 * 60;
 export const MIN_MOVING_SPEED_M_PER_S = 0.5 / 3.6;
 /** A faster step is a ride or a GPS jump, and would make the ETA optimistic. */
 const MAX_WALKING_SPEED_M_PER_S = 15 / 3.6;
+/** A chairlift can be slower than that, but nobody on foot exceeds both of these. */
+const MIN_LIFT_SPEED_M_PER_S = 6 / 3.6;
+const MIN_LIFT_CLIMB_M_PER_S = 1500 / 3600;
 /** Progress beyond both this speed and twice the displacement is a jump to another pass. */
 const MAX_ROUTE_SPEED_M_PER_S = 2;
 /** Seconds per effort km, for a step that includes standing before any pace is measured. */
@@ -32,9 +35,15 @@ export interface Step extends LatLon {
   total: Effort;
 }
 
+type StepPosition = Omit<Step, 'activeS' | 'total'>;
+
+export function getTotalEffort(steps: readonly Step[]): Effort {
+  return steps[steps.length - 1]?.total ?? NO_EFFORT;
+}
+
 /** Returns the effort of the last 20 minutes of moving time. */
 export function measurePaceWindow(steps: readonly Step[]): Effort {
-  const end = steps[steps.length - 1]?.total ?? NO_EFFORT;
+  const end = getTotalEffort(steps);
   const startS = Math.max(end.movingS - PACE_WINDOW_S, steps[0]?.total.movingS ?? 0);
   const innerIndex = steps.findIndex(({ total }) => total.movingS > startS);
   const outer = steps[innerIndex - 1]?.total;
@@ -59,12 +68,19 @@ export function computePaceS(effort: Effort): number | null {
   return effortKm > 0 ? effort.movingS / effortKm : null;
 }
 
+function computeRiseM(from: StepPosition, to: StepPosition): number {
+  return from.levelM === null || to.levelM === null ? 0 : to.levelM - from.levelM;
+}
+
+function isRide(speedMPerS: number, climbMPerS: number): boolean {
+  return (
+    speedMPerS > MAX_WALKING_SPEED_M_PER_S ||
+    (speedMPerS > MIN_LIFT_SPEED_M_PER_S && Math.abs(climbMPerS) > MIN_LIFT_CLIMB_M_PER_S)
+  );
+}
+
 /** Uses the route's profile where the step follows it, so pace and remaining effort share a scale. */
-function measureTerrain(
-  from: Step,
-  to: Omit<Step, 'activeS' | 'total'>,
-  profile: RouteProfile | null,
-): Terrain {
+function measureTerrain(from: Step, to: StepPosition, profile: RouteProfile | null): Terrain {
   const distanceM = computeDistanceM(from, to);
   if (profile && from.alongM !== null && to.alongM !== null) {
     const advanceM = Math.abs(to.alongM - from.alongM);
@@ -75,7 +91,7 @@ function measureTerrain(
   }
   // The remaining effort of a route without elevation is flat, so the pace must be too.
   const isFlat = profile !== null && profile.elevation === null;
-  const riseM = isFlat || from.levelM === null || to.levelM === null ? 0 : to.levelM - from.levelM;
+  const riseM = isFlat ? 0 : computeRiseM(from, to);
   return { distanceM, ascentM: Math.max(riseM, 0), descentM: Math.max(-riseM, 0) };
 }
 
@@ -113,7 +129,7 @@ export function appendStep(steps: readonly Step[], input: StepInput): Step[] {
 
   const elapsedS = (t - previous.t) / 1000;
   const speedMPerS = computeDistanceM(previous, step) / elapsedS;
-  if (speedMPerS > MAX_WALKING_SPEED_M_PER_S) {
+  if (isRide(speedMPerS, computeRiseM(previous, step) / elapsedS)) {
     return [...steps.slice(0, -1), { ...step, activeS: previous.activeS, total: previous.total }];
   }
 

@@ -108,6 +108,17 @@ export function measureSection(profile: RouteProfile, fromM: number, toM: number
     : { distanceM, gapM, ascentM: downM, descentM: upM };
 }
 
+/** Returns the sum of both. An unknown ascent of `section` stays unknown. */
+export function extendSection(section: Section, extension: Partial<Section>): Section {
+  const { distanceM, gapM, ascentM, descentM } = section;
+  return {
+    distanceM: distanceM + (extension.distanceM ?? 0),
+    gapM: gapM + (extension.gapM ?? 0),
+    ascentM: ascentM === null ? null : ascentM + (extension.ascentM ?? 0),
+    descentM: descentM === null ? null : descentM + (extension.descentM ?? 0),
+  };
+}
+
 /** The one source of a route's distance, ascent and descent, in the app and on the server. */
 export function computeGeometryStats(shape: RouteShape): Section {
   const profile = getRouteProfile(shape);

@@ -1,7 +1,7 @@
 import type { TrackPoint } from '../models/session';
-import { appendStep } from '../pace/steps';
+import { appendStep, getTotalEffort } from '../pace/steps';
 import { getRouteProfile } from '../route/profile';
-import { isAccurateFix, isValidFix, smoothFix } from './fixes';
+import { isAccurateFix, isJump, isValidFix, smoothFix } from './fixes';
 import { detectStop, hasLeftStop, isStepDue } from './motion';
 import { isOffRoute, updateProgress } from './progress';
 import { getAppliedUntilMs, type Session } from './session';
@@ -10,11 +10,18 @@ import { appendTrackPoint } from './track';
 /** Up to this accuracy a fix still moves the progress, as under cliffs or dense forest. */
 const MAX_MATCHED_ACCURACY_M = 100;
 
+/** A jump counts only when the next fix confirms it, so one outlier changes no figure. */
+function isOutlier({ lastFix, position }: Session, fix: TrackPoint): boolean {
+  return lastFix !== null && isJump(lastFix, fix) && isJump(position ?? lastFix, fix);
+}
+
 function matchFix(session: Session, fix: TrackPoint): Session {
   if (!session.followedRoute) return session;
   const profile = getRouteProfile(session.followedRoute);
   const progress = updateProgress(session.progress, profile, fix, session.track.distanceM);
-  return { ...session, progress };
+  const isOnWayOut = progress.hasReachedRoute && session.turnedBackAtMs === null;
+  const approach = session.approach ?? (isOnWayOut ? getTotalEffort(session.steps) : null);
+  return { ...session, progress, approach };
 }
 
 function recordPosition(session: Session, point: TrackPoint): Session {
@@ -42,7 +49,8 @@ function recordPosition(session: Session, point: TrackPoint): Session {
  */
 export function applyLocationFix(session: Session, fix: TrackPoint): Session {
   if (!isValidFix(fix) || fix.t <= getAppliedUntilMs(session)) return session;
-  if (fix.acc > MAX_MATCHED_ACCURACY_M) return { ...session, lastFix: fix };
+  if (fix.acc > MAX_MATCHED_ACCURACY_M || isOutlier(session, fix))
+    return { ...session, lastFix: fix };
 
   const point = isAccurateFix(fix) ? smoothFix(session.position, fix) : null;
   let next: Session = { ...session, lastFix: fix, position: point ?? session.position };

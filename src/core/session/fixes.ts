@@ -1,3 +1,4 @@
+import { computeDistanceM } from '../geo/distance';
 import type { TrackPoint } from '../models/session';
 import { wrapDegrees } from '../route/sampling';
 
@@ -5,6 +6,9 @@ import { wrapDegrees } from '../route/sampling';
 const MAX_ACCURATE_M = 30;
 /** The end of the year 9999. A later time does not convert to an ISO 8601 string. */
 export const MAX_TIME_MS = 253_402_300_799_999;
+/** Covers a car and a cable car. */
+const MAX_TRAVEL_SPEED_M_PER_S = 40;
+const JUMP_TOLERANCE_M = 100;
 const POSITION_TIME_CONSTANT_MS = 4000;
 const ELEVATION_TIME_CONSTANT_MS = 10_000;
 
@@ -17,6 +21,12 @@ export function isValidFix({ t, lat, lon, ele = 0, acc }: TrackPoint): boolean {
   return (
     Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && acc >= 0 && [t, ele, acc].every(Number.isFinite)
   );
+}
+
+/** `true` when the hiker cannot have moved from `previous` to `fix` in the time between them. */
+export function isJump(previous: TrackPoint, fix: TrackPoint): boolean {
+  const travelM = ((fix.t - previous.t) / 1000) * MAX_TRAVEL_SPEED_M_PER_S;
+  return computeDistanceM(previous, fix) > travelM + previous.acc + fix.acc + JUMP_TOLERANCE_M;
 }
 
 /** Returns the valid fixes after `afterMs` and up to `untilMs`, in time order, one for each timestamp. */

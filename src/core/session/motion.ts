@@ -72,6 +72,12 @@ export function getPausedAtMs(motion: Motion, lastFix: TrackPoint | null): numbe
   return isPaused ? motion.pausesAtMs : null;
 }
 
+/** Moves the start of a pause to `lastFix`, so that the frozen ETA counts from there. */
+export function restartPause(motion: Motion, lastFix: TrackPoint | null): Motion {
+  if (motion.kind !== 'stopped' || !lastFix) return motion;
+  return { ...motion, pausesAtMs: Math.max(motion.pausesAtMs, lastFix.t) };
+}
+
 /** An inaccurate fix ends a stop only when it is further away than its own error. */
 export function hasLeftStop(stopPosition: LatLon, fix: TrackPoint): boolean {
   return (

@@ -83,6 +83,19 @@ describe('live pace', () => {
     expect(hike.getStatus().speedKmh).toBeCloseTo(3, 1);
   });
 
+  it('ignores a ride in a chairlift at 8 km/h', () => {
+    const route = createShape([
+      [0, 0, 1000],
+      [0, 1000, 1000],
+      [0, 2500, 1500],
+      [0, 6500, 1500],
+    ]);
+
+    const hike = new SimulatedSession(route).walkTo(1000).walkTo(2500, 8);
+
+    expect(computeRelativeError(getRemainingMin(hike), 60)).toBeLessThan(0.15);
+  });
+
   it('ignores fixes less accurate than 30 m', () => {
     const hike = new SimulatedSession(createStraightShape(9000), { accuracyM: 31 }).walk(3, 900);
 

@@ -39,6 +39,14 @@ describe('progress along the route', () => {
     expect(getRemainingKm(hike)).toBeCloseTo(10, 1);
   });
 
+  it('leaves a whole loop to walk at a car park that is nearer to its end', () => {
+    const hike = new SimulatedSession(createShape([[300, -200]]), {
+      route: createLoopShape(10_000),
+    });
+
+    expect(getRemainingKm(hike)).toBeCloseTo(10, 1);
+  });
+
   it('joins an out-and-back on the way out', () => {
     const hike = new SimulatedSession(createOutAndBackShape(5000), { startAlongM: 2000 });
 
@@ -189,6 +197,19 @@ describe('arrival', () => {
     const hike = new SimulatedSession(createLoopShape(2000)).walkTo(2000);
 
     hike.walkPath(createStraightShape(120));
+
+    expect(hike.getRouteStatus().etaKind).toBe('arrived');
+  });
+
+  it('stays arrived on the way from a finished loop to a car park', () => {
+    const hike = new SimulatedSession(createLoopShape(2000)).walkTo(2000);
+
+    hike.walkPath(
+      createShape([
+        [0, 0],
+        [-400, 400],
+      ]),
+    );
 
     expect(hike.getRouteStatus().etaKind).toBe('arrived');
   });

@@ -86,9 +86,9 @@ function updateOffRouteAlert(
 }
 
 /** A hiker who meets a loop just before its end is on the way to its start. */
-function isJoiningRoute(profile: RouteProfile, match: RouteMatch): boolean {
+function isApproachingLoop(profile: RouteProfile, match: RouteMatch): boolean {
   const isNearEnd = profile.lengthM - match.alongM < Math.min(LOOP_APPROACH_M, profile.lengthM / 4);
-  return !isOffRoute(match) && !(isNearEnd && endsAtStart(profile));
+  return isNearEnd && endsAtStart(profile);
 }
 
 function isAtEnd(profile: RouteProfile, match: RouteMatch, walkedM: number): boolean {
@@ -99,11 +99,12 @@ function isAtEnd(profile: RouteProfile, match: RouteMatch, walkedM: number): boo
   );
 }
 
-/** Walking around at the end, or on past it, does not undo an arrival. */
+/** Walking around at the end, on past it, or away from a finished loop keeps the arrival. */
 function isStillArrived(profile: RouteProfile, match: RouteMatch, fix: TrackPoint): boolean {
   return (
     computeDistanceM(fix, getPositionAt(profile, profile.lengthM)) <= ARRIVAL_AREA_M ||
-    (isOffRoute(match) && profile.lengthM - match.alongM <= ARRIVAL_AREA_M)
+    (isOffRoute(match) &&
+      (endsAtStart(profile) || profile.lengthM - match.alongM <= ARRIVAL_AREA_M))
   );
 }
 
@@ -115,14 +116,16 @@ export function updateProgress(
   walkedM: number,
 ): Progress {
   const match = matchRoutePosition(profile, progress.memory, fix);
-  const hasReachedRoute = progress.hasReachedRoute || isJoiningRoute(profile, match);
+  const isBeforeStart = !progress.hasReachedRoute && isApproachingLoop(profile, match);
+  const hasReachedRoute = progress.hasReachedRoute || !(isBeforeStart || isOffRoute(match));
   const hasArrived = progress.hasArrived
     ? isStillArrived(profile, match, fix)
     : hasReachedRoute && isAtEnd(profile, match, walkedM);
 
   return {
-    ...match,
     // The approach to a loop can be nearest to its end, which says nothing about progress.
+    alongM: isBeforeStart ? 0 : match.alongM,
+    offsetM: match.offsetM,
     memory: hasReachedRoute ? match.memory : progress.memory,
     hasReachedRoute,
     hasArrived,

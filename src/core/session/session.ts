@@ -1,5 +1,6 @@
 import type { RouteShape } from '../models/route';
 import type { SessionRecord, SnowType, TrackPoint } from '../models/session';
+import type { Effort } from '../pace/pace';
 import type { Step } from '../pace/steps';
 import { isAccurateFix } from './fixes';
 import type { Motion } from './motion';
@@ -26,8 +27,12 @@ export interface SessionSnapshot {
   /** Set by Stop. */
   endedAtMs: number | null;
   snowType: SnowType;
-  /** Time of the last track point before "Turn back"; `null` in the original direction. */
+  /** Time of the last track point before "Turn back"; `null` on the way out. */
   turnedBackAtMs: number | null;
+  /** `true` when the way out runs from the end of `originalRoute` to its start. */
+  isRouteReversed: boolean;
+  /** The walk from Start to `originalRoute`, rides excluded; `null` until the route is reached. */
+  approach: Effort | null;
   sunsetNotification: 'none' | 'scheduled' | 'sent';
   lastFix: TrackPoint | null;
   /** The smoothed position, from accurate fixes only. */
@@ -43,7 +48,7 @@ export interface SessionSnapshot {
 export interface Session extends SessionSnapshot {
   /** The session's own copy, so that deleting or editing the saved route does not affect it. */
   originalRoute: RouteShape | null;
-  /** `originalRoute`; after "Turn back", its reverse or the reverse of the recorded track. */
+  /** `originalRoute`, its reverse, or the reverse of the recorded track. */
   followedRoute: RouteShape | null;
   track: RecordedTrack;
 }
@@ -68,6 +73,8 @@ export function createSession(
     endedAtMs: null,
     snowType: 'none',
     turnedBackAtMs: null,
+    isRouteReversed: false,
+    approach: null,
     sunsetNotification: 'none',
     lastFix: null,
     position: null,

@@ -3,13 +3,8 @@ import type { LatLon } from '../models/geo';
 import type { Place } from '../models/place';
 import type { TrackPoint } from '../models/session';
 import type { Settings } from '../models/settings';
-import {
-  computeMovingTimeS,
-  computeTimeWithBreaksS,
-  NO_EFFORT,
-  type PaceModel,
-} from '../pace/pace';
-import { computePaceS, measurePaceWindow } from '../pace/steps';
+import { computeMovingTimeS, computeTimeWithBreaksS, type PaceModel } from '../pace/pace';
+import { computePaceS, getTotalEffort, measurePaceWindow } from '../pace/steps';
 import { getRouteProfile, measureSection, type RouteProfile } from '../route/profile';
 import { getElevationAt, getPositionAt } from '../route/sampling';
 import { getDaylightDeadlineMs, getSunState, type SunState } from '../sunset/sun';
@@ -142,6 +137,12 @@ function getElevationM({ position, lastFix }: Session, route: RouteStatus | null
   return gpsElevationM ?? routeElevationM ?? lastFix?.ele ?? null;
 }
 
+/** Prefers the smoothed position while it is current, because `lastFix` can be an outlier. */
+function getSunPosition({ position, lastFix }: Session): LatLon | null {
+  const isCurrent = position && lastFix && lastFix.t - position.t <= SIGNAL_LOST_AFTER_S * 1000;
+  return isCurrent ? position : lastFix;
+}
+
 export function computeNavigationStatus(
   session: Session,
   context: StatusContext,
@@ -154,11 +155,11 @@ export function computeNavigationStatus(
     baseSpeedKmh: settings.baseSpeedKmh,
     snowType: session.snowType,
     livePaceS: movingTimeS >= LIVE_PACE_MIN_MOVING_S ? computePaceS(recent) : null,
-    wholeHike: steps[steps.length - 1]?.total ?? NO_EFFORT,
+    wholeHike: getTotalEffort(steps),
   };
 
   const profile = followedRoute && getRouteProfile(followedRoute);
-  const sunPosition = lastFix ?? (profile && getPositionAt(profile, 0));
+  const sunPosition = getSunPosition(session) ?? (profile && getPositionAt(profile, 0));
   const sun = sunPosition && getSunState(sunPosition, nowMs);
   const route = profile && computeRouteStatus(session, profile, { nowMs, pace, sun });
   const warning =
@@ -186,7 +187,7 @@ export function computeNavigationStatus(
     sun,
     sunsetWarning: warning && {
       ...warning,
-      hut: route && findQuickestRouteHut(route.profile, route.progressM, huts, pace),
+      hut: route && findQuickestRouteHut(route, huts, pace),
     },
   };
 }

@@ -51,7 +51,7 @@ export function getTrackEndMs({ tail }: RecordedTrack): number {
 
 /** Returns each point later than `afterMs` once, in time order. */
 export function listTrackPoints(
-  { chunks, tail }: RecordedTrack,
+  { chunks, tail }: Pick<RecordedTrack, 'chunks' | 'tail'>,
   afterMs = -Infinity,
 ): TrackPoint[] {
   return [...chunks, tail]

@@ -5,7 +5,7 @@ import { reverseShape } from '@core/route/reversal';
 import { SimulatedSession } from '@test/hikes/SimulatedSession';
 import { createLoopShape, createOutAndBackShape, createShape } from '@test/hikes/syntheticRoutes';
 
-import { turnBack, undoTurnBack } from './turnBack';
+import { canTurnBack, followWalkingDirection, turnBack, undoTurnBack } from './turnBack';
 
 const CLIMB = createShape([
   [0, 0, 1000],
@@ -48,6 +48,13 @@ describe.each([
       walkedM: expect.closeTo(6000, -2),
       route: { etaKind: 'arrived' },
     });
+  });
+
+  it('stays turned back when it is repeated', () => {
+    expect(walkUp().update(turnBack).update(turnBack).getRouteStatus().remainingM).toBeCloseTo(
+      3000,
+      -2,
+    );
   });
 
   it('restores the original route when it is undone', () => {
@@ -94,9 +101,59 @@ describe('turning back', () => {
     });
   });
 
+  it('follows the recorded track before the route is reached', () => {
+    const approach = createShape([
+      [0, -2000],
+      [0, 0],
+    ]);
+
+    const hike = new SimulatedSession(approach, { route: CLIMB }).walkTo(1000).update(turnBack);
+
+    expect(hike.getRouteStatus().remainingM).toBeCloseTo(1000, -2);
+  });
+
+  it('does not lead over the far end of a recorded track again', () => {
+    const hike = new SimulatedSession(createOutAndBackShape(2000), { route: null })
+      .walkTo(3500)
+      .update(turnBack)
+      .walkTo(3600);
+
+    expect(hike.getRouteStatus().remainingM).toBeCloseTo(400, -2);
+  });
+
+  it('counts the frozen ETA from the turn during a long stop', () => {
+    const hike = new SimulatedSession(CLIMB).walkTo(500).stand(3600).update(turnBack);
+
+    const { etaMs, remainingS } = hike.getRouteStatus();
+    expect(etaMs).toBe(hike.hiker.nowMs + remainingS * 1000);
+  });
+
   it('does nothing with neither a route nor a track', () => {
     const { session } = new SimulatedSession(CLIMB, { route: null });
 
     expect(turnBack(session)).toBe(session);
+  });
+});
+
+describe('followWalkingDirection', () => {
+  const walkFromEnd = () =>
+    new SimulatedSession(reverseShape(CLIMB), { route: CLIMB })
+      .walkTo(400)
+      .update(followWalkingDirection);
+
+  it('reverses the route for a hiker who came from its end', () => {
+    expect(walkFromEnd().getRouteStatus().remainingM).toBeCloseTo(7600, -1);
+  });
+
+  it('lets that hiker turn back later', () => {
+    const hike = walkFromEnd().walkTo(1000).update(turnBack);
+
+    expect(hike.getRouteStatus().remainingM).toBeCloseTo(1000, -1);
+  });
+
+  it('turns back a hiker who came from the start', () => {
+    const hike = new SimulatedSession(CLIMB).walkTo(5000).walkTo(4600);
+
+    expect(canTurnBack(hike.update(followWalkingDirection).session)).toBe(false);
   });
 });

@@ -13,7 +13,7 @@ import { PrimaryButton } from '@ui/PrimaryButton';
 import { SecondaryButton } from '@ui/SecondaryButton';
 import { Sheet } from '@ui/Sheet';
 
-import { buildDaylightRows, type DaylightRow } from './daylightRows';
+import { buildDaylightRows, describeGoingOn, type DaylightRow } from './daylightRows';
 import { HutRow } from './HutRow';
 
 const TURNED_BACK_MESSAGE = 'Heading back to the start. To undo, tap the sunset time.';
@@ -46,20 +46,23 @@ function DirectionButton({ wayBack, onDone }: DirectionButtonProps): ReactElemen
   const { messages, session } = useStores();
   const isTurnedBack = useAppStore('session', (state) => state.session?.turnedBackAtMs != null);
 
-  function reverseDirection(): void {
-    void session.getState().reverseDirection();
-    if (!isTurnedBack) messages.getState().showMessage(TURNED_BACK_MESSAGE);
+  function turnBack(): void {
+    void session.getState().turnBack();
+    messages.getState().showMessage(TURNED_BACK_MESSAGE);
+    onDone();
+  }
+
+  function undoTurnBack(): void {
+    void session.getState().undoTurnBack();
     onDone();
   }
 
   if (isTurnedBack) {
-    return (
-      <SecondaryButton label="Undo turn back" icon="redo-variant" onPress={reverseDirection} />
-    );
+    return <SecondaryButton label="Undo turn back" icon="redo-variant" onPress={undoTurnBack} />;
   }
   if (wayBack === null) return null;
   const Button = wayBack.isGoingOnQuicker ? SecondaryButton : PrimaryButton;
-  return <Button label="Turn back" icon="undo-variant" onPress={reverseDirection} />;
+  return <Button label="Turn back" icon="undo-variant" onPress={turnBack} />;
 }
 
 /** What the remaining daylight allows: going on, turning back, or a hut. */
@@ -83,7 +86,7 @@ export function DaylightSheet({ onClose }: { onClose: () => void }): ReactElemen
         ))}
         {wayBack?.isGoingOnQuicker && (
           <View style={styles.row}>
-            <Notice icon="walk" text="Going on to the end is quicker than turning back" />
+            <Notice icon="walk" text={describeGoingOn(wayBack)} />
           </View>
         )}
         {routeHut && <HutRow place={routeHut.place} detail={describeRouteHut(routeHut)} />}

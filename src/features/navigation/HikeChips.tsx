@@ -10,7 +10,7 @@ import { useNavigationStatus } from './useNavigationStatus';
 
 /** The states of the running hike that need a glance, most urgent first. */
 export function HikeChips(): ReactElement {
-  const { reverseDirection } = useStores().session.getState();
+  const { followWalkingDirection } = useStores().session.getState();
   const formatters = useFormatters();
   const gps = useNavigationStatus((status) => describeGps(status.gps, formatters));
   const offRouteDistance = useNavigationStatus(({ route }) =>
@@ -32,7 +32,7 @@ export function HikeChips(): ReactElement {
           icon="swap-horizontal"
           label="Walking backwards"
           actionLabel="Reverse the route"
-          onPress={() => void reverseDirection()}
+          onPress={() => void followWalkingDirection()}
         />
       )}
       {isStorageFailing && (

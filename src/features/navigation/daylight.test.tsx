@@ -111,7 +111,16 @@ describe('Daylight sheet', () => {
     await openDaylightSheet();
 
     expect(screen.getByText(/Going on to the end is quicker/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^Turn back by/)).toBeNull();
+    expect(screen.queryByLabelText(/^(Turn back by|Back at the start)/)).toBeNull();
+  });
+
+  test('makes both turning and going on conditional near a summit', async () => {
+    await startHike(CLIMB, { services: createServicesBeforeSunset(120), alongM: 7500 });
+
+    await openDaylightSheet();
+
+    expect(screen.getByLabelText('Turn back by: now, If you are coming back')).toBeOnTheScreen();
+    expect(screen.getByText(/^Not coming back\? Going on/)).toBeOnTheScreen();
   });
 
   test('gives only the distance of the way back without elevation', async () => {

@@ -1,7 +1,7 @@
 import type { DaylightPlan, WayBack } from '@core/daylight/plan';
 import type { Formatters } from '@core/format/formatters';
 import { formatDayOffset } from '@core/format/time';
-import type { NavigationStatus } from '@core/session/status';
+import type { NavigationStatus, RouteStatus } from '@core/session/status';
 import { describeMissingSunset } from '@core/sunset/text';
 
 export interface DaylightRow {
@@ -24,13 +24,31 @@ function describeWayBack(
   return parts.join(' · ');
 }
 
-function buildLimitRow({ limit }: WayBack, { formatClockTime }: Formatters): DaylightRow | null {
+/** The way back allows for breaks, so the arrival needs that figure too to be comparable. */
+function describeArrival(route: RouteStatus, formatters: Formatters): string {
+  const withBreaks = `With breaks about ${formatters.formatClockTime(route.arrivalWithBreaksMs)}`;
+  if (!route.isOffRoute) return withBreaks;
+  return `${withBreaks}, plus ${formatters.formatDistanceText(route.offsetM)} to the route`;
+}
+
+/** The end of a one-way route can be a summit, and going on to it then delays the return. */
+export function describeGoingOn({ limit }: WayBack): string {
+  return limit.kind === 'go-on'
+    ? 'Going on to the end is quicker than turning back'
+    : 'Not coming back? Going on to the end is quicker';
+}
+
+function buildLimitRow(
+  { limit, isGoingOnQuicker }: WayBack,
+  { formatClockTime }: Formatters,
+): DaylightRow | null {
   const label = 'Turn back by';
+  const detail = isGoingOnQuicker ? 'If you are coming back' : undefined;
   switch (limit.kind) {
     case 'by':
-      return { label, value: formatClockTime(limit.atMs), isTime: true, isAccent: false };
+      return { label, detail, value: formatClockTime(limit.atMs), isTime: true, isAccent: false };
     case 'now':
-      return { label, value: 'now', isTime: true, isAccent: true };
+      return { label, detail, value: 'now', isTime: true, isAccent: true };
     case 'not-needed':
       return { label, value: 'no need today', isTime: false, isAccent: false };
     case 'go-on':
@@ -40,7 +58,7 @@ function buildLimitRow({ limit }: WayBack, { formatClockTime }: Formatters): Day
 
 /** The times on the Daylight sheet. Those that do not apply to the hike are left out. */
 export function buildDaylightRows(
-  { sun, sunsetWarning, nowMs }: NavigationStatus,
+  { sun, route, sunsetWarning, nowMs }: NavigationStatus,
   { arrivalMs, wayBack }: DaylightPlan,
   formatters: Formatters,
 ): DaylightRow[] {
@@ -55,11 +73,18 @@ export function buildDaylightRows(
     missingSunset === null && sun?.sunsetMs
       ? buildTimeRow('Sunset', sun.sunsetMs, false)
       : { label: 'Sunset', value: missingSunset ?? '', isTime: false, isAccent: false },
-    arrivalMs === null ? null : buildTimeRow('Arrival', arrivalMs, sunsetWarning !== null),
-    wayBack && {
-      ...buildTimeRow('Back at the start', wayBack.arrivalMs, wayBack.isAfterSunset),
-      detail: describeWayBack(wayBack, formatters),
-    },
+    route && arrivalMs !== null
+      ? {
+          ...buildTimeRow('Arrival', arrivalMs, sunsetWarning !== null),
+          detail: describeArrival(route, formatters),
+        }
+      : null,
+    wayBack && wayBack.limit.kind !== 'go-on'
+      ? {
+          ...buildTimeRow('Back at the start', wayBack.arrivalMs, wayBack.isAfterSunset),
+          detail: describeWayBack(wayBack, formatters),
+        }
+      : null,
     wayBack && buildLimitRow(wayBack, formatters),
   ];
   return rows.filter((row) => row !== null);

@@ -3,6 +3,7 @@ import { range } from 'd3-array';
 
 import type { TrackPoint } from '@core/models/session';
 import { listTrackPoints } from '@core/session/track';
+import { reverseShape } from '@core/route/reversal';
 import { getSessionPaths } from '@data/sessionWriter';
 import { createSeededRandom } from '@test/hikes/FixSequence';
 import { flushPromises } from '@test/hikes/launchStores';
@@ -90,13 +91,34 @@ describe('after the process dies', () => {
   ])('stays turned back with %s', async (_name, route) => {
     const phone = await SimulatedPhone.startHike(ROUTE, { route });
     await phone.walkTo(1000);
-    await phone.state.reverseDirection();
+    await phone.state.turnBack();
     await phone.walkTo(620);
 
     await phone.restart();
     await phone.walkTo(600);
 
     expect(phone.state.status!.route!.remainingM).toBeCloseTo(600, -1);
+  });
+
+  it('keeps the direction of a route that is walked from its end', async () => {
+    const phone = await SimulatedPhone.startHike(reverseShape(ROUTE), { route: ROUTE });
+    await phone.walkTo(300);
+    await phone.state.followWalkingDirection();
+
+    await phone.restart();
+
+    expect(phone.state.status!.route!.progressM).toBeCloseTo(300, -1);
+  });
+
+  it('goes on after a night in a hut with no fixes', async () => {
+    const phone = await SimulatedPhone.startHike(ROUTE);
+    await phone.walkTo(1000);
+    phone.wait(18 * 3600);
+
+    await phone.restart();
+    await phone.walkTo(2000);
+
+    expect(phone.state.status!.movingTimeS / 60).toBeCloseTo(30, 0);
   });
 });
 

@@ -115,6 +115,19 @@ describe('the sunset notification', () => {
     expect(phone.getNotificationTitles('sunset')).toHaveLength(1);
   });
 
+  it('is scheduled at the next fix when scheduling fails', async () => {
+    const phone = await startBeforeSunset(400);
+    jest
+      .spyOn(phone.services.notifications, 'schedule')
+      .mockRejectedValueOnce(new Error('unavailable'));
+    await phone.state.setSnowType('deep');
+
+    await phone.stand(10);
+
+    const atMs = phone.services.notifications.scheduled.get('sunset')!.atMs;
+    expect((SUNSET_MS - atMs) / 60_000).toBeCloseTo(300, 0);
+  });
+
   it('is cancelled by Stop', async () => {
     const phone = await startBeforeSunset(300);
 

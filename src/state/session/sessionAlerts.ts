@@ -70,13 +70,15 @@ export function createSessionAlerts(
     }
 
     const isUpToDate =
+      state === 'scheduled' &&
       scheduledAtMs !== null &&
       Math.abs(plan.atMs - scheduledAtMs) < RESCHEDULE_TOLERANCE_MS &&
       scheduledAtMs > status.nowMs;
     if (isUpToDate) return state;
     if (await wasDelivered(state)) return 'sent';
-    scheduledAtMs = Math.max(plan.atMs, status.nowMs + MIN_SCHEDULE_LEAD_MS);
-    await notifications.schedule(buildNotification(plan), scheduledAtMs);
+    const atMs = Math.max(plan.atMs, status.nowMs + MIN_SCHEDULE_LEAD_MS);
+    await notifications.schedule(buildNotification(plan), atMs);
+    scheduledAtMs = atMs;
     return 'scheduled';
   }
 

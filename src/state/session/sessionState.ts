@@ -38,8 +38,10 @@ export interface SessionState {
   /** Recomputes `status` for the current time. A screen calls it, since time passes without fixes. */
   refreshStatus(): Promise<void>;
   setSnowType(snowType: SnowType): Promise<void>;
-  /** Follows the other direction: the first call turns back, and the next one undoes that. */
-  reverseDirection(): Promise<void>;
+  /** Each of these three does nothing when it is repeated, as by a double tap. */
+  turnBack(): Promise<void>;
+  undoTurnBack(): Promise<void>;
+  followWalkingDirection(): Promise<void>;
   /** Resolves to the id of the saved track, or to `null` when nothing was saved. */
   stopSession(): Promise<string | null>;
   continueSession(): Promise<void>;

@@ -10,7 +10,7 @@ import {
   type Session,
 } from '@core/session/session';
 import { computeNavigationStatus } from '@core/session/status';
-import { turnBack, undoTurnBack } from '@core/session/turnBack';
+import { followWalkingDirection, turnBack, undoTurnBack } from '@core/session/turnBack';
 import { createSessionRepository } from '@data/sessionRepository';
 import type { SessionWriter } from '@data/sessionWriter';
 import type { Services } from '@services/services';
@@ -77,6 +77,11 @@ export function createSessionStore(
       if (!isSessionStale(session, clock.getNowMs())) return operation(session);
       await ended.hold(await endSession(session), 'stale');
     });
+  }
+
+  /** Applies a change that the hiker makes, and writes it at once. */
+  function enqueueChange(change: (session: Session) => Session): Promise<void> {
+    return enqueueUpdate((session) => commit(change(session), 'snapshot'));
   }
 
   /** Publishes `session`, updates the sunset notification, and writes to disk, in that order. */
@@ -205,15 +210,10 @@ export function createSessionStore(
       }),
     applyFixes: (fixes) => enqueueUpdate((session) => applyFixes(session, fixes)),
     refreshStatus: () => enqueueUpdate((session) => commit(session, 'batch')),
-    setSnowType: (snowType) =>
-      enqueueUpdate((session) => commit({ ...session, snowType }, 'snapshot')),
-    reverseDirection: () =>
-      enqueueUpdate((session) =>
-        commit(
-          session.turnedBackAtMs === null ? turnBack(session) : undoTurnBack(session),
-          'snapshot',
-        ),
-      ),
+    setSnowType: (snowType) => enqueueChange((session) => ({ ...session, snowType })),
+    turnBack: () => enqueueChange(turnBack),
+    undoTurnBack: () => enqueueChange(undoTurnBack),
+    followWalkingDirection: () => enqueueChange(followWalkingDirection),
     stopSession: () => enqueue(stopSession),
     continueSession: () =>
       enqueue(async () => {
