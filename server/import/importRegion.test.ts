@@ -20,6 +20,7 @@ import {
 
 import { TestEnvironment } from '../testing/testRegion';
 import { readManifest } from './manifest';
+import { removeRegion } from './removeRegion';
 
 const WEST_BBOX: Bbox = [8.46, 46.5, 8.515, 46.51];
 const EAST_BBOX: Bbox = [8.505, 46.5, 8.53, 46.51];
@@ -224,6 +225,32 @@ describe('importRegion', () => {
       it('deletes the superseded releases', async () => {
         assert.equal((await readdir(path.join(environment.staticDirectory, 'releases'))).length, 1);
       });
+    });
+  });
+
+  describe('followed by removeRegion', () => {
+    const removeByName = (name: string): Promise<void> =>
+      removeRegion(environment.database.pool, environment.staticDirectory, name);
+    before(() => removeByName('East'));
+
+    it('lists only the remaining region', async () => {
+      const manifest = await readManifest(environment.releaseDirectory);
+      assert.deepEqual(
+        manifest?.regions.map(({ name }) => name),
+        ['West'],
+      );
+    });
+
+    it('redraws a shared tile without the removed region', async () => {
+      assert.deepEqual(await readPlaceNames(OVERLAP, 10), ['Rebuilt Hut']);
+    });
+
+    it('deletes the photos and imagery of the removed region', async () => {
+      assert.deepEqual(await readdir(path.join(environment.releaseDirectory, 'regions')), ['west']);
+    });
+
+    it('lists the imported regions when the name is unknown', async () => {
+      await assert.rejects(removeByName('east'), /"east" \(imported regions: west\)/);
     });
   });
 });

@@ -1,6 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 
-import type { ClientBase, Pool } from 'pg';
+import type { Pool } from 'pg';
 
 import { intersectBboxes } from '@core/geo/bbox';
 import type { Bbox } from '@core/models/geo';
@@ -13,16 +13,14 @@ import { InputFileError } from './inputFile';
 import { manifestStep } from './manifest';
 import { loadOsmExtract } from './osm/loadOsmExtract';
 import { mapFeatureStep } from './osm/mapFeatureStep';
-import { linkDirectory } from './outputFiles';
 import { formatCount, ProgressReporter, type ProgressListener } from './progress';
 import { readRegionDirectory, type RegionInput } from './regionDirectory';
-import { listRegions, replaceRegion } from './regionTable';
+import { replaceRegion } from './regionTable';
 import {
-  createRelease,
-  deleteUnusedReleases,
-  getCurrentReleaseDirectory,
+  buildRelease,
   getRegionOutputDirectory,
-  publishRelease,
+  linkRegionDirectories,
+  type ReleaseContext,
 } from './release';
 import { styleResourceStep } from './resources/styleResourceStep';
 import { DATA_STEPS } from './steps/dataSteps';
@@ -64,29 +62,17 @@ function computeRegionBbox(input: RegionInput, extractBbox: Bbox, elevationBbox:
   return bbox;
 }
 
-async function prepareRegionDirectories(context: ImportContext): Promise<void> {
-  await mkdir(context.regionOutputDirectory, { recursive: true });
-  for (const { name } of await listRegions(context.client)) {
-    if (name !== context.region.name) {
-      await linkDirectory(
-        getRegionOutputDirectory(context.previousReleaseDirectory, name),
-        getRegionOutputDirectory(context.releaseDirectory, name),
-      );
-    }
-  }
-}
-
-async function runSteps(
-  client: ClientBase,
-  releaseDirectory: string,
-  options: ImportOptions,
-): Promise<Region> {
+async function runSteps(release: ReleaseContext, options: ImportOptions): Promise<Region> {
+  const { client, releaseDirectory } = release;
   const progress = new ProgressReporter(STEP_COUNT, options.reportProgress);
   const input = await readRegionDirectory(options.regionDirectory);
 
   progress.startStep('Reading the elevation model');
   if (input.credits.length === 0) {
-    progress.reportWarning('without credits.txt, the map credits OpenStreetMap only');
+    progress.reportWarning(
+      'no credits.txt: the app credits only OpenStreetMap for this region. ' +
+        'Add the credits that the licenses of its elevation model and imagery require.',
+    );
   }
   const elevationModel = await readElevationModel(input.elevationPath);
   progress.finishStep(`${elevationModel.grid.width} x ${elevationModel.grid.height} pixels`);
@@ -98,15 +84,14 @@ async function runSteps(
   progress.finishStep(formatCount(extract.elementCount, 'element'));
 
   const context: ImportContext = {
-    client,
+    ...release,
     region: { id, name: input.name, directory: options.regionDirectory, bbox },
     elevationModel,
-    previousReleaseDirectory: getCurrentReleaseDirectory(options.staticDirectory),
-    releaseDirectory,
     regionOutputDirectory: getRegionOutputDirectory(releaseDirectory, input.name),
     reportWarning: (message) => progress.reportWarning(message),
   };
-  await prepareRegionDirectories(context);
+  await mkdir(context.regionOutputDirectory, { recursive: true });
+  await linkRegionDirectories(release, input.name);
   for (const step of STEPS) {
     progress.startStep(step.title);
     progress.finishStep(await step.run(context));
@@ -114,28 +99,9 @@ async function runSteps(
   return context.region;
 }
 
-/**
- * Adds a region, or replaces the one of the same name. Rows are written in one transaction and
- * files to a new release, so nothing that is served changes unless every step succeeds.
- */
-export async function importRegion(options: ImportOptions): Promise<Region> {
-  const { pool, staticDirectory } = options;
-  const client = await pool.connect();
-  try {
-    // Held until the connection closes, so that concurrent imports run one after the other.
-    await client.query("SELECT pg_advisory_lock(hashtext('duskline region import'))");
-    const releaseDirectory = await createRelease(staticDirectory);
-    try {
-      // JIT compilation takes longer than these queries run.
-      await client.query("BEGIN; SET LOCAL jit = off; SET LOCAL work_mem = '64MB'");
-      const region = await runSteps(client, releaseDirectory, options);
-      await publishRelease(staticDirectory, releaseDirectory, () => client.query('COMMIT'));
-      return region;
-    } finally {
-      await deleteUnusedReleases(staticDirectory);
-    }
-  } finally {
-    // Closing the connection also rolls back an uncommitted transaction.
-    client.release(true);
-  }
+/** Adds a region, or replaces the one of the same name. A failure changes nothing that is served. */
+export function importRegion(options: ImportOptions): Promise<Region> {
+  return buildRelease(options.pool, options.staticDirectory, (release) =>
+    runSteps(release, options),
+  );
 }

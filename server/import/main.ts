@@ -1,21 +1,19 @@
+import type { Pool } from 'pg';
+
 import { readConfig } from '../config';
-import { runMigrations } from '../database/migrate';
-import { createPool, formatDatabaseUrl } from '../database/pool';
+import { migrateDatabase } from '../database/migrate';
+import { createPool } from '../database/pool';
 import { importRegion } from './importRegion';
 import { formatProgressEvent } from './progress';
+import { removeRegion } from './removeRegion';
 
+const USAGE = 'Usage: npm run region:import -- DIRECTORY\n       npm run region:remove -- NAME';
 const USAGE_EXIT_CODE = 2;
 
-async function runImport(regionDirectory: string): Promise<void> {
-  const { databaseUrl, staticDirectory } = readConfig();
-  const pool = createPool(databaseUrl);
-  try {
-    await runMigrations(pool).catch((error: NodeJS.ErrnoException) => {
-      throw new Error(
-        `cannot prepare the database at ${formatDatabaseUrl(databaseUrl)} ` +
-          `(${error.message || error.code}); set DATABASE_URL to PostgreSQL with PostGIS`,
-      );
-    });
+type Command = (pool: Pool, staticDirectory: string, argument: string) => Promise<void>;
+
+const COMMANDS: Partial<Record<string, Command>> = {
+  async import(pool, staticDirectory, regionDirectory) {
     const region = await importRegion({
       pool,
       regionDirectory,
@@ -23,18 +21,28 @@ async function runImport(regionDirectory: string): Promise<void> {
       reportProgress: (event) => console.log(formatProgressEvent(event)),
     });
     console.log(`Imported region ${region.name}. Its static files are in ${staticDirectory}.`);
-  } finally {
-    await pool.end();
-  }
+  },
+  async remove(pool, staticDirectory, name) {
+    await removeRegion(pool, staticDirectory, name);
+    console.log(`Removed region ${name}.`);
+  },
+};
+
+async function runCommand(command: Command, argument: string): Promise<void> {
+  const { databaseUrl, staticDirectory } = readConfig();
+  await migrateDatabase(databaseUrl);
+  const pool = createPool(databaseUrl);
+  await command(pool, staticDirectory, argument).finally(() => pool.end());
 }
 
-const [regionDirectory, ...extraArguments] = process.argv.slice(2);
-if (regionDirectory === undefined || extraArguments.length > 0) {
-  console.error('Usage: npm run region:import -- DIRECTORY');
+const [commandName = '', argument, ...extraArguments] = process.argv.slice(2);
+const command = COMMANDS[commandName];
+if (command === undefined || argument === undefined || extraArguments.length > 0) {
+  console.error(USAGE);
   process.exitCode = USAGE_EXIT_CODE;
 } else {
-  runImport(regionDirectory).catch((error: Error) => {
-    console.error(`Import failed: ${error.message}`);
+  runCommand(command, argument).catch((error: Error) => {
+    console.error(`Cannot ${commandName} the region: ${error.message}`);
     process.exitCode = 1;
   });
 }

@@ -12,16 +12,12 @@ import type { ImportStep } from './importStep';
 import { writeNewFile } from './outputFiles';
 import { formatCount } from './progress';
 import { listRegions } from './regionTable';
+import type { ReleaseContext } from './release';
 import { getTilePath, getTileSetDirectory, listTiles } from './tiles/tileGrid';
 
 const MANIFEST_FILE_NAME = 'manifest.json';
 const SIZE_GRID_ZOOM = 13;
 const OPENSTREETMAP_CREDIT = '© OpenStreetMap contributors, ODbL';
-
-/** The name that hikers see: `north-tyrol` becomes `North Tyrol`. */
-export function formatRegionTitle(regionName: string): string {
-  return regionName.replaceAll('-', ' ').replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
-}
 
 /** Resolves to `null` before the first import. */
 export async function readManifest(releaseDirectory: string): Promise<Manifest | null> {
@@ -66,14 +62,14 @@ async function measureStyleResources(releaseDirectory: string): Promise<number> 
   return byteCount;
 }
 
-export const manifestStep: ImportStep = {
+export const manifestStep: ImportStep<ReleaseContext> = {
   title: 'Writing the manifest',
   async run({ client, releaseDirectory }) {
     const regions = await listRegions(client);
     const topoCoverage = regions.map(({ bbox }) => bbox);
     const satelliteCoverage = listImageryRegions(releaseDirectory, regions).map(({ bbox }) => bbox);
     const manifest: Manifest = {
-      regions: regions.map(({ name, bbox }) => ({ name: formatRegionTitle(name), bbox })),
+      regions: regions.map(({ title, bbox }) => ({ name: title, bbox })),
       tileSets: {
         topo: await describeTileSet(releaseDirectory, 'topo', topoCoverage),
         satellite: await describeTileSet(releaseDirectory, 'satellite', satelliteCoverage),

@@ -3,26 +3,14 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { InputFileError, readInputFile } from './inputFile';
+import { formatRegionName, formatRegionTitle } from './regionName';
 
 export interface RegionInput {
   name: string;
+  title: string;
   extractPath: string;
   elevationPath: string;
   credits: string[];
-}
-
-function getRegionName(directory: string): string {
-  const name = path
-    .basename(path.resolve(directory))
-    .normalize('NFKD')
-    .replace(/\p{Mark}/gu, '')
-    .toLowerCase()
-    .replace(/[^a-z0-9]+/g, '-')
-    .replace(/^-|-$/g, '');
-  if (name === '') {
-    throw new InputFileError(directory, 'the directory name needs a Latin letter or a digit');
-  }
-  return name;
 }
 
 function getRequiredPath(directory: string, fileName: string): string {
@@ -48,8 +36,14 @@ export async function readRegionDirectory(directory: string): Promise<RegionInpu
   if (!existsSync(directory)) {
     throw new InputFileError(directory, 'the directory does not exist');
   }
+  const directoryName = path.basename(path.resolve(directory));
+  const name = formatRegionName(directoryName);
+  if (name === '') {
+    throw new InputFileError(directory, 'the directory name needs a letter or a digit');
+  }
   return {
-    name: getRegionName(directory),
+    name,
+    title: formatRegionTitle(directoryName),
     extractPath: getRequiredPath(directory, 'extract.osm.pbf'),
     elevationPath: getRequiredPath(directory, 'elevation.tif'),
     credits: await readCredits(path.join(directory, 'credits.txt')),

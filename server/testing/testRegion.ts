@@ -115,7 +115,7 @@ export class TestEnvironment {
     const client = await this.database.pool.connect();
     try {
       await client.query('BEGIN');
-      const id = await replaceRegion(client, { name, bbox: TEST_BBOX, credits: [] });
+      const id = await replaceRegion(client, { name, title: name, bbox: TEST_BBOX, credits: [] });
       await insertOsmData(client, id, region);
       const context = {
         client: client as ClientBase,

@@ -9,6 +9,7 @@ import { linkFile, writeNewFile } from '../outputFiles';
 import { formatCount, formatMegabytes } from '../progress';
 import { withGeoRaster } from '../raster/geoRaster';
 import { listRegions, setImageryBbox } from '../regionTable';
+import type { ReleaseContext } from '../release';
 import { getTilePath, getTileSetDirectory, intersectsTile, listTiles } from '../tiles/tileGrid';
 import { getImageryTileDirectory, listImageryRegions } from './imageryRegions';
 import { overlayTileFiles } from './tileImage';
@@ -39,7 +40,10 @@ function writeRegionTiles(context: ImportContext, imageryPath: string): Promise<
 }
 
 /** Fills the served tile set. Where regions share a tile, the newest imagery is on top. */
-async function mergeRegionTiles({ client, releaseDirectory }: ImportContext): Promise<void> {
+export async function mergeSatelliteTiles({
+  client,
+  releaseDirectory,
+}: ReleaseContext): Promise<void> {
   const regions = listImageryRegions(releaseDirectory, await listRegions(client));
   const coverage = regions.map(({ bbox }) => bbox);
   for (const tile of listTiles('satellite', coverage)) {
@@ -62,7 +66,7 @@ export const satelliteTileStep: ImportStep = {
     const summary = existsSync(imageryPath)
       ? await readInputFile(imageryPath, () => writeRegionTiles(context, imageryPath))
       : `no ${IMAGERY_FILE_NAME}`;
-    await mergeRegionTiles(context);
+    await mergeSatelliteTiles(context);
     return summary;
   },
 };

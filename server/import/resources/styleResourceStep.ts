@@ -1,10 +1,11 @@
 import { MAP_FONT_STACK } from '@core/map/style/resources';
 
 import type { ImportStep } from '../importStep';
+import type { ReleaseContext } from '../release';
 import { writeGlyphs } from './writeGlyphs';
 import { writeSprites } from './writeSprites';
 
-export const styleResourceStep: ImportStep = {
+export const styleResourceStep: ImportStep<ReleaseContext> = {
   title: 'Writing glyphs and icons',
   async run({ releaseDirectory }) {
     await writeGlyphs(releaseDirectory);

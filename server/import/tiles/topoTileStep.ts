@@ -6,11 +6,12 @@ import type { ClientBase } from 'pg';
 import { TILE_ZOOM_RANGES } from '@core/map/style/tileSchema';
 import type { Bbox } from '@core/models/geo';
 
-import type { ImportContext, ImportStep } from '../importStep';
-import { formatRegionTitle, readManifest } from '../manifest';
+import type { ImportStep } from '../importStep';
+import { readManifest } from '../manifest';
 import { linkDirectory, writeGzipFile } from '../outputFiles';
 import { formatCount, formatMegabytes } from '../progress';
 import { listRegions, type StoredRegion } from '../regionTable';
+import type { ReleaseContext } from '../release';
 import { readSqlFile } from '../sqlFile';
 import { getTilePath, getTileSetDirectory, intersectsTile, listTiles } from './tileGrid';
 
@@ -37,41 +38,51 @@ async function encodeTile(client: ClientBase, sql: string, [x, y, zoom]: Tile): 
 }
 
 /**
- * Returns the old and new extent of the imported region, and that of any region which only the
- * database or only the static files have, as after either was restored from a backup.
+ * Returns the old and new extent of the region `changedName`, and that of any region which only the
+ * database or only the static files have, as after a removal or a restore from a backup.
  */
-async function listChangedBboxes(context: ImportContext, regions: StoredRegion[]): Promise<Bbox[]> {
+async function listChangedBboxes(
+  context: ReleaseContext,
+  regions: StoredRegion[],
+  changedName: string,
+): Promise<Bbox[]> {
   const publishedRegions = (await readManifest(context.previousReleaseDirectory))?.regions ?? [];
-  const storedRegions = regions.map(({ name, bbox }) => ({ name: formatRegionTitle(name), bbox }));
-  const isChanged = (name: string): boolean =>
-    name === formatRegionTitle(context.region.name) ||
-    [storedRegions, publishedRegions].some((list) => list.every((region) => region.name !== name));
-  return [...storedRegions, ...publishedRegions]
-    .filter(({ name }) => isChanged(name))
-    .map(({ bbox }) => bbox);
+  const isUnchanged = (title: string): boolean =>
+    regions.some((region) => region.title === title && region.name !== changedName) &&
+    publishedRegions.some((region) => region.name === title);
+  return [
+    ...regions.filter((region) => !isUnchanged(region.title)),
+    ...publishedRegions.filter((region) => !isUnchanged(region.name)),
+  ].map(({ bbox }) => bbox);
+}
+
+/** Rewrites the tiles that the region `changedName` touches, and resolves to a summary. */
+export async function updateTopoTiles(
+  context: ReleaseContext,
+  changedName: string,
+): Promise<string> {
+  const { client, previousReleaseDirectory, releaseDirectory } = context;
+  const tileSetDirectory = getTileSetDirectory(releaseDirectory, 'topo');
+  await linkDirectory(getTileSetDirectory(previousReleaseDirectory, 'topo'), tileSetDirectory);
+
+  await client.query('ANALYZE regions, map_features, contours');
+  const sql = await readSqlFile('tiles/topoTile.sql');
+  const regions = await listRegions(client);
+  let tileCount = 0;
+  let byteCount = 0;
+  for (const tile of listTiles('topo', await listChangedBboxes(context, regions, changedName))) {
+    const tilePath = getTilePath(tileSetDirectory, tile);
+    // The file is a hard link to the one being served, so it must not be written in place.
+    await rm(tilePath, { force: true });
+    if (regions.some(({ bbox }) => intersectsTile(bbox, tile))) {
+      byteCount += await writeGzipFile(tilePath, await encodeTile(client, sql, tile));
+      tileCount += 1;
+    }
+  }
+  return `${formatCount(tileCount, 'tile')}, ${formatMegabytes(byteCount)}`;
 }
 
 export const topoTileStep: ImportStep = {
   title: 'Writing topo tiles',
-  async run(context) {
-    const { client, previousReleaseDirectory, releaseDirectory } = context;
-    const tileSetDirectory = getTileSetDirectory(releaseDirectory, 'topo');
-    await linkDirectory(getTileSetDirectory(previousReleaseDirectory, 'topo'), tileSetDirectory);
-
-    await client.query('ANALYZE regions, map_features, contours');
-    const sql = await readSqlFile('tiles/topoTile.sql');
-    const regions = await listRegions(client);
-    let tileCount = 0;
-    let byteCount = 0;
-    for (const tile of listTiles('topo', await listChangedBboxes(context, regions))) {
-      const tilePath = getTilePath(tileSetDirectory, tile);
-      // The file is a hard link to the one being served, so it must not be written in place.
-      await rm(tilePath, { force: true });
-      if (regions.some(({ bbox }) => intersectsTile(bbox, tile))) {
-        byteCount += await writeGzipFile(tilePath, await encodeTile(client, sql, tile));
-        tileCount += 1;
-      }
-    }
-    return `${formatCount(tileCount, 'tile')}, ${formatMegabytes(byteCount)}`;
-  },
+  run: (context) => updateTopoTiles(context, context.region.name),
 };
