@@ -75,11 +75,18 @@ export interface StatusContext {
   huts: readonly Place[];
   /** Whether the previous status had a sunset warning. */
   wasWarningActive: boolean;
+  /** The phone's time when the last fix was applied, if this process applied it. */
+  fixAppliedAtMs?: number;
 }
 
-function getGpsStatus(lastFix: TrackPoint | null, nowMs: number): GpsStatus {
+function getGpsStatus(
+  lastFix: TrackPoint | null,
+  { nowMs, fixAppliedAtMs }: StatusContext,
+): GpsStatus {
   if (!lastFix) return { kind: 'searching' };
-  const ageS = (nowMs - lastFix.t) / 1000;
+  // A fix that is dated ahead of the phone's clock blocks later ones, and must not look current.
+  const timeMs = lastFix.t > nowMs ? (fixAppliedAtMs ?? lastFix.t) : lastFix.t;
+  const ageS = Math.abs(nowMs - timeMs) / 1000;
   if (ageS > SIGNAL_LOST_AFTER_S) return { kind: 'lost', ageS };
   return { kind: isAccurateFix(lastFix) ? 'good' : 'weak', accuracyM: lastFix.acc };
 }
@@ -181,7 +188,7 @@ export function computeNavigationStatus(
     elevationM: getElevationM(session, route),
     speedKmh:
       recent.movingS >= SPEED_MIN_MOVING_S ? (recent.distanceM / recent.movingS) * 3.6 : null,
-    gps: getGpsStatus(lastFix, nowMs),
+    gps: getGpsStatus(lastFix, context),
     pace,
     route,
     sun,

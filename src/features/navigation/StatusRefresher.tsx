@@ -12,7 +12,7 @@ export function StatusRefresher(): null {
 
   useEffect(() => {
     const { status, refreshStatus } = session.getState();
-    if (status !== null && status.nowMs < nowMs) void refreshStatus();
+    if (status !== null && status.nowMs !== nowMs) void refreshStatus();
   }, [session, nowMs]);
 
   return null;

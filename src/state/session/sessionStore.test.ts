@@ -54,6 +54,18 @@ describe('applyFixes', () => {
     expect(phone.state.status!.route!.progressM).toBeCloseTo(100, 0);
   });
 
+  it('reports no GPS while a fix that is dated an hour ahead blocks the later ones', async () => {
+    const phone = await SimulatedPhone.startHike(ROUTE);
+    await phone.state.applyFixes([
+      { ...phone.hiker.createFix(), t: phone.hiker.nowMs + 3_600_000 },
+    ]);
+    await phone.stand(120);
+
+    await phone.state.refreshStatus();
+
+    expect(phone.state.status!.gps).toEqual({ kind: 'lost', ageS: 120 });
+  });
+
   it('waits for the session to load in a launch with no screen', async () => {
     const phone = await walk1Km();
     const { session } = createStores(phone.services);

@@ -59,6 +59,7 @@ export function createSessionStore(
   );
   let recorder: SessionRecorder | null = null;
   let continuableSession: Session | null = null;
+  let fixAppliedAtMs: number | undefined;
   let releaseQueue: () => void;
   let queue: Promise<unknown> = new Promise<void>((resolve) => (releaseQueue = resolve));
 
@@ -95,6 +96,7 @@ export function createSessionStore(
       nowMs: clock.getNowMs(),
       settings: settings.getState().settings,
       huts: previous.huts,
+      fixAppliedAtMs,
       // The hysteresis is for a drifting ETA, and must not outlast a change that the hiker makes.
       wasWarningActive: mode !== 'snapshot' && Boolean(previous.status?.sunsetWarning),
     });
@@ -158,6 +160,7 @@ export function createSessionStore(
       clock.getNowMs() + MAX_CLOCK_SKEW_MS,
     );
     if (fixes.length === 0) return;
+    fixAppliedAtMs = clock.getNowMs();
     const next = fixes.reduce(applyLocationFix, session);
     const alertAtMs = next.progress.offRouteAlertAtMs;
     const hasNewAlert = alertAtMs !== null && alertAtMs !== session.progress.offRouteAlertAtMs;
