@@ -3,7 +3,6 @@ import { router, type Href } from 'expo-router';
 import type { Bbox, GeometryPoint, LatLon } from '@core/models/geo';
 import type { Settings } from '@core/models/settings';
 import { buildSamplePlan } from '@dev/sample-region/samplePlan';
-import type { Output } from '@dev/stand-ins/OutputLog';
 import type { Activity } from '@dev/stand-ins/SimulatedHiker';
 import { createDocument } from '@dev/stand-ins/StandInDocuments';
 import type { Stores } from '@state/createStores';
@@ -27,8 +26,6 @@ export interface PreviewControls {
   loadSampleRoute(name?: string): Promise<string>;
   /** Makes this file the result of the app's next file picker. */
   setPickedFile(name: string, text: string): void;
-  /** Sends a file to the app by "Open with". */
-  openFile(name: string, text: string): void;
   /** Puts the hiker on `geometry`, which may be a single point. */
   placeHiker(geometry: GeometryPoint[], distanceAlongM?: number): Promise<void>;
   placeHikerOnSelectedRoute(distanceAlongM?: number): Promise<void>;
@@ -41,7 +38,6 @@ export interface PreviewControls {
   walk(speedKmh: number, durationS: number): Promise<void>;
   stand(durationS: number): Promise<void>;
   advance(durationS: number): Promise<void>;
-  getOutputs(): Output[];
   /** Moves the top map as a gesture of the user does. */
   panMap(bbox: Bbox): void;
   projectPosition(position: LatLon): { x: number; y: number };
@@ -52,7 +48,7 @@ export interface PreviewControls {
 }
 
 export function createPreviewControls(services: PreviewServices, stores: Stores): PreviewControls {
-  const { clock, documents, hiker, outputs, system } = services;
+  const { clock, documents, hiker, system } = services;
   let replay: Activity | null = null;
 
   function placeHiker(geometry: GeometryPoint[], distanceAlongM?: number): Promise<void> {
@@ -86,7 +82,6 @@ export function createPreviewControls(services: PreviewServices, stores: Stores)
     setPickedFile(name, text) {
       documents.nextPick = createDocument(name, text);
     },
-    openFile: (name, text) => documents.openDocument(createDocument(name, text)),
     placeHiker,
     placeHikerOnSelectedRoute,
     async startReplay(gpxText) {
@@ -103,7 +98,6 @@ export function createPreviewControls(services: PreviewServices, stores: Stores)
     walk: (speedKmh, durationS) => hiker.walk(speedKmh, durationS),
     stand: (durationS) => hiker.stand(durationS),
     advance: (durationS) => hiker.advance(durationS),
-    getOutputs: () => outputs.state.getState().outputs,
     panMap(bbox) {
       getTopMap().fitBounds(bbox, { duration: 0 }, { originalEvent: new MouseEvent('mousedown') });
     },

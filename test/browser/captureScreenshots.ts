@@ -67,7 +67,7 @@ async function captureStates(addresses: PreviewAddresses): Promise<void> {
   try {
     const deviceScaleFactor = Number(options.scale);
     const page = await browser.newPage({ ...CONTEXT_OPTIONS, deviceScaleFactor });
-    const preview = new PreviewDriver(page, addresses);
+    const preview = await PreviewDriver.attach(page, addresses);
     for (const state of states) await captureState(preview, state);
   } finally {
     await browser.close();

@@ -51,7 +51,16 @@ export class PreviewDriver {
   /** Warnings, errors and uncaught exceptions of the page. */
   readonly consoleMessages: string[] = [];
 
-  constructor(
+  static async attach(page: Page, addresses: PreviewAddresses): Promise<PreviewDriver> {
+    // Metro's sockets stay unconnected, so that Fast Refresh cannot change a running page.
+    await page.routeWebSocket(/./, () => undefined);
+    // expo-router remounts its screens when the browser takes over 100 ms to go back, as it can
+    // under load. A phone has no browser history, so the tests do without it.
+    await page.addInitScript('history.go = () => undefined');
+    return new PreviewDriver(page, addresses);
+  }
+
+  private constructor(
     readonly page: Page,
     private readonly addresses: PreviewAddresses,
   ) {
@@ -72,8 +81,6 @@ export class PreviewDriver {
     const { width, height } = PHONES['390x844'];
     await this.page.unrouteAll({ behavior: 'ignoreErrors' });
     await this.page.setViewportSize({ width, height });
-    // Metro's sockets stay unconnected, so that Fast Refresh cannot change a running page.
-    await this.page.routeWebSocket(/./, () => undefined);
     this.consoleMessages.length = 0;
     await this.loadPage('/?erase&timeMultiplier=0');
   }
@@ -85,9 +92,6 @@ export class PreviewDriver {
 
   private async loadPage(pathAndQuery: string): Promise<void> {
     const { previewUrl, serverUrl } = this.addresses;
-    // expo-router remounts its screens when the browser takes over 100 ms to go back, as it can
-    // under load. A phone has no browser history, so the tests do without it.
-    await this.page.addInitScript('history.go = () => undefined');
     const url = new URL(pathAndQuery, previewUrl);
     if (serverUrl) url.searchParams.set('server', serverUrl);
 

@@ -10,7 +10,7 @@ export const test = baseTest.extend<{ preview: PreviewDriver }, { workerDriver: 
       const previewUrl = process.env.PREVIEW_URL!;
       const serverUrl = process.env.SERVER_URL;
       const page = await browser.newPage(CONTEXT_OPTIONS);
-      await runTests(new PreviewDriver(page, { previewUrl, serverUrl }));
+      await runTests(await PreviewDriver.attach(page, { previewUrl, serverUrl }));
       await page.close();
     },
     { scope: 'worker' },
