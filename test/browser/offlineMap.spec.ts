@@ -14,7 +14,8 @@ const LAKE_BBOX: Bbox = [mirrorLake.lon, marmotHut.lat, marmotHut.lon, mirrorLak
 const MAP_REQUEST_PATTERN = /\/(tiles|glyphs|sprites|styles|features|manifest)/;
 
 type Size = [width: number, height: number];
-const LABEL_SIZE: Size = [120, 30];
+/** Includes the name above the point, and stays within the lake. */
+const LABEL_SIZE: Size = [110, 80];
 const PIN_SIZE: Size = [40, 40];
 const TERRAIN_SIZE: Size = [180, 180];
 
