@@ -54,7 +54,12 @@ function buildElements(): OsmElements {
 
   addLine(20, { highway: 'path', sac_scale: 'demanding_mountain_hiking' });
   addLine(22, { highway: 'path', sac_scale: 'alpine_hiking' });
-  addLine(24, { highway: 'path', via_ferrata_scale: '3', name: 'Ladder' });
+  const viaFerrataId = addLine(24, { highway: 'path', via_ferrata_scale: '3', name: 'Ladder' });
+  elements.relations.push({
+    id: 3,
+    members: [{ wayId: viaFerrataId, role: '' }],
+    tags: { type: 'route', route: 'hiking', name: 'Ladder' },
+  });
   const routeMember = { wayId: addLine(26, { highway: 'path' }), role: '' };
   elements.relations.push({
     id: 1,

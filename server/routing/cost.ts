@@ -24,6 +24,8 @@ const CLASS_FACTORS: Record<WayClass, number> = {
 const SAC_GRADE_FACTORS: Partial<Record<number, number>> = { 3: 1.15, 4: 4, 5: 8, 6: 16 };
 const FAINT_TRAIL_FACTOR = 1.5;
 const ROAD_TUNNEL_FACTOR = 4;
+/** Via ferratas are built to be climbed upward, and few are tagged as one-way. */
+const VIA_FERRATA_DESCENT_FACTOR = 8;
 
 /** Returns the time for one even slope. `riseM` is negative downhill. */
 export function computeWalkingTimeS(distanceM: number, riseM: number): number {
@@ -31,14 +33,19 @@ export function computeWalkingTimeS(distanceM: number, riseM: number): number {
   return distanceM * HORIZONTAL_S_PER_M + verticalS;
 }
 
-/** Returns the multiplier from walking time to cost; `Infinity` against a one-way restriction. */
-export function computeCostFactor(profile: WayProfile, isForward: boolean): number {
+/**
+ * Returns the multiplier from walking time to cost for a span whose net rise is `riseM`;
+ * `Infinity` against a one-way restriction.
+ */
+export function computeCostFactor(profile: WayProfile, isForward: boolean, riseM: number): number {
   if (profile.direction === (isForward ? 'backward' : 'forward')) return Infinity;
   const isRoadTunnel = profile.structure === 'tunnel' && profile.wayClass.endsWith('_road');
+  const isViaFerrataDescent = profile.wayClass === 'via_ferrata' && riseM < 0;
   return (
     CLASS_FACTORS[profile.wayClass] *
     (SAC_GRADE_FACTORS[profile.sacGrade] ?? 1) *
     (profile.isFaint ? FAINT_TRAIL_FACTOR : 1) *
-    (isRoadTunnel ? ROAD_TUNNEL_FACTOR : 1)
+    (isRoadTunnel ? ROAD_TUNNEL_FACTOR : 1) *
+    (isViaFerrataDescent ? VIA_FERRATA_DESCENT_FACTOR : 1)
   );
 }

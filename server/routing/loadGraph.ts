@@ -6,10 +6,10 @@ import type { RoutingGraph } from './graph';
 import type { WayProfile } from './wayProfile';
 import { POINT_BYTE_COUNT, WayTable } from './wayTable';
 
-/** A way that several regions contain is read from the newest. */
+/** A way that several regions contain is read from the newest, which may have closed it. */
 const CURRENT_WAYS_SQL = `
   FROM routing_ways AS way
-  WHERE NOT EXISTS (
+  WHERE profile <> 'null' AND NOT EXISTS (
     SELECT FROM routing_ways AS newer
     WHERE newer.way_key = way.way_key AND newer.region_id > way.region_id
   )`;

@@ -3,12 +3,18 @@ import type { LatLon } from '@core/models/geo';
 
 import { getEdgeProfile, getForwardArc, type RoutingGraph } from './graph';
 import { getArcSpan, type EdgeLocation } from './span';
+import { ALPINE_SAC_GRADE } from './wayProfile';
+
+/** An alpine trail must be this much nearer than an easier one, as both often meet on a summit. */
+const ALPINE_MARGIN_M = 10;
 
 export interface SnapCandidate extends EdgeLocation {
   distanceM: number;
+  /** `distanceM`, plus the margin of an alpine trail. */
+  scoreM: number;
 }
 
-/** Returns the nearest location in each component within `radiusM`, nearest first. */
+/** Returns the location with the lowest `scoreM` in each component within `radiusM`, nearest first. */
 export function findSnapCandidates(
   graph: RoutingGraph,
   { lat, lon }: LatLon,
@@ -22,10 +28,12 @@ export function findSnapCandidates(
 
   const nearestByComponent = new Map<number, SnapCandidate>();
   for (const edge of graph.edgeIndex.search(...ruler.bufferPoint([lon, lat], radiusM))) {
+    const { structure, sacGrade } = getEdgeProfile(graph, edge);
     // A waypoint above a tunnel is meant for the surface.
-    if (getEdgeProfile(graph, edge).structure === 'tunnel') continue;
+    if (structure === 'tunnel') continue;
+    const marginM = sacGrade >= ALPINE_SAC_GRADE ? ALPINE_MARGIN_M : 0;
     const component = graph.edgeComponents[edge]!;
-    let nearestM = nearestByComponent.get(component)?.distanceM ?? radiusM;
+    let bestScoreM = nearestByComponent.get(component)?.scoreM ?? Infinity;
     const { from, to } = getArcSpan(graph, getForwardArc(edge));
     for (let point = from; point < to; point++) {
       const x = getX(point);
@@ -35,9 +43,10 @@ export function findSnapCandidates(
       const projection = -(x * deltaX + y * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
       const fraction = Math.min(1, Math.max(0, projection));
       const distanceM = Math.sqrt((x + fraction * deltaX) ** 2 + (y + fraction * deltaY) ** 2);
-      if (distanceM < nearestM) {
-        nearestM = distanceM;
-        nearestByComponent.set(component, { edge, position: point + fraction, distanceM });
+      const scoreM = distanceM + marginM;
+      if (distanceM < radiusM && scoreM < bestScoreM) {
+        bestScoreM = scoreM;
+        nearestByComponent.set(component, { edge, position: point + fraction, distanceM, scoreM });
       }
     }
   }

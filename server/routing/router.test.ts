@@ -83,6 +83,12 @@ describe('snapping', () => {
     assert.equal(visitsPoint(reply, WEST), true);
   });
 
+  it('ends on the easy trail when a summit lies a few metres along an alpine ridge', async () => {
+    const ridge = createWay({ sac_scale: 'alpine_hiking' }, EAST, [2000, 0]);
+    const reply = await planTestRoute([STRAIGHT_TRAIL, ridge], [WEST, [1003, 0]]);
+    assert.equal(reply.difficulty.alpineM, 0);
+  });
+
   it('does not snap to a tunnel below the waypoint', async () => {
     const ways = [
       createWay({ tunnel: 'yes' }, WEST, EAST),
@@ -127,6 +133,16 @@ describe('via ferratas', () => {
   it('takes one that has a waypoint on it', async () => {
     const reply = await planTestRoute([viaFerrata, veryLongTrail], [WEST, [500, 10], EAST]);
     assert.ok(Math.abs(reply.difficulty.viaFerrataM - 1000) <= 1);
+  });
+
+  it('climbs on from a waypoint on one, and returns by the trail', async () => {
+    const top: TestPoint = [200, 0, 1300];
+    const ways = [
+      createWay({ highway: 'via_ferrata' }, WEST, top),
+      createWay({}, top, LONG_DETOUR, WEST),
+    ];
+    const reply = await planTestRoute(ways, [WEST, [100, 0]], { roundTrip: true });
+    assert.equal(visitsPoint(reply, top), true);
   });
 
   const bridgedWays = [createWay({}, [-1000, 0], WEST), viaFerrata, createWay({}, EAST, [2000, 0])];

@@ -22,25 +22,34 @@ export function getArcSpan({ arcStartPoints }: Topology, arc: number): Span {
   };
 }
 
-export function measureSpan(topology: Topology, span: Span): { lengthM: number; timeS: number } {
+interface SpanMeasurements {
+  lengthM: number;
+  timeS: number;
+  /** Net elevation change, negative downhill. */
+  riseM: number;
+}
+
+export function measureSpan(topology: Topology, span: Span): SpanMeasurements {
   const { segmentLengthsM, elevationsM } = topology;
   const lower = Math.min(span.from, span.to);
   const upper = Math.max(span.from, span.to);
   const directionSign = Math.sign(span.to - span.from);
   let lengthM = 0;
   let timeS = 0;
+  let riseM = 0;
   for (let point = Math.floor(lower); point < upper; point++) {
     const fraction = Math.min(upper, point + 1) - Math.max(lower, point);
     const segmentLengthM = segmentLengthsM[point]!;
-    const riseM = directionSign * (elevationsM[point + 1]! - elevationsM[point]!);
+    const segmentRiseM = directionSign * (elevationsM[point + 1]! - elevationsM[point]!);
     lengthM += fraction * segmentLengthM;
-    timeS += fraction * computeWalkingTimeS(segmentLengthM, riseM);
+    timeS += fraction * computeWalkingTimeS(segmentLengthM, segmentRiseM);
+    riseM += fraction * segmentRiseM;
   }
-  return { lengthM, timeS };
+  return { lengthM, timeS, riseM };
 }
 
 export function computeSpanCost(topology: Topology, span: Span): number {
   if (span.from === span.to) return 0;
-  const factor = computeCostFactor(getEdgeProfile(topology, span.edge), span.to > span.from);
-  return factor * measureSpan(topology, span).timeS;
+  const { timeS, riseM } = measureSpan(topology, span);
+  return timeS * computeCostFactor(getEdgeProfile(topology, span.edge), span.to > span.from, riseM);
 }

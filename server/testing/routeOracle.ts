@@ -11,12 +11,15 @@ function computeCost(graph: RoutingGraph, edge: number, from: number, to: number
   if (from === to) return 0;
   const [lower, upper] = [Math.min(from, to), Math.max(from, to)];
   let timeS = 0;
+  let totalRiseM = 0;
   for (let point = Math.floor(lower); point < Math.ceil(upper); point++) {
-    const riseM = graph.elevationsM[point + 1]! - graph.elevationsM[point]!;
+    const riseM =
+      Math.sign(to - from) * (graph.elevationsM[point + 1]! - graph.elevationsM[point]!);
     const share = 1 - Math.max(0, lower - point) - Math.max(0, point + 1 - upper);
-    timeS += share * computeWalkingTimeS(graph.segmentLengthsM[point]!, from < to ? riseM : -riseM);
+    timeS += share * computeWalkingTimeS(graph.segmentLengthsM[point]!, riseM);
+    totalRiseM += share * riseM;
   }
-  return timeS * computeCostFactor(graph.edgeProfiles[edge]!, from < to);
+  return timeS * computeCostFactor(graph.edgeProfiles[edge]!, from < to, totalRiseM);
 }
 
 /**

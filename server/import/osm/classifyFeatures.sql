@@ -121,7 +121,11 @@ FROM (
 ) way
 GROUP BY kind, name, cluster_number;
 
+-- A route that repeats the name of its via ferrata must not present it as a trail.
 INSERT INTO classified_features (id, layer, kind, name, min_zoom, geom)
 SELECT id, 'trail_name', 'trail', coalesce(name, tags ->> 'ref'), 12, (ST_Dump(geom)).geom
-FROM source_features
-WHERE osm_type = 'r' AND dimension = 1 AND (name IS NOT NULL OR tags ? 'ref');
+FROM source_features route
+WHERE osm_type = 'r' AND dimension = 1 AND (name IS NOT NULL OR tags ? 'ref') AND NOT EXISTS (
+  SELECT FROM classified_features way
+  WHERE way.kind = 'via_ferrata' AND way.name = route.name AND way.geom && route.geom
+);

@@ -67,6 +67,12 @@ describe('routing step', () => {
     });
     assert.ok((await planRoute(WEST, EAST)).difficulty.alpineM >= 1000);
   });
+
+  it('drops a way that the newer of two regions has closed', async () => {
+    await environment.importRegion({ name: 'old', ways: [createWay({}, WEST, EAST)] });
+    await environment.importRegion({ name: 'new', ways: [createWay({ foot: 'no' }, WEST, EAST)] });
+    assert.equal(await loadGraph(environment.database.pool), null);
+  });
 });
 
 describe('points of interest', () => {

@@ -82,24 +82,21 @@ export const routingStep: ImportStep = {
       const rows: CopyRow[] = [];
       for (const { id, nodeIds, tags, line } of ways) {
         const profile = classifyWay(tags);
-        if (profile === null) continue;
         const nodes = line.coordinates.map(([lon, lat], index) => {
           const nodeId = Number(nodeIds[index]);
           return { nodeId: blockedNodeIds.has(nodeId) ? BARRIER_NODE_ID : nodeId, lat, lon };
         });
         const parts = sampleElevations(subdivideSegments(nodes), elevationModel);
-        if (parts.length === 0) uncoveredCount += 1;
+        if (profile !== null && parts.length === 0) uncoveredCount += 1;
         for (const part of parts) {
           const wayKey = [id, part[0]?.nodeId, part.at(-1)?.nodeId].join('/');
-          const bytes = `\\x${encodeWayPoints(part).toString('hex')}`;
+          // A closed way is stored without points, so that it hides an older region's open copy.
+          const bytes = `\\x${encodeWayPoints(profile === null ? [] : part).toString('hex')}`;
           rows.push([region.id, wayKey, JSON.stringify(profile), bytes]);
+          if (profile !== null) wayCount += 1;
         }
       }
-      wayCount += await copyRows(
-        client,
-        'routing_ways (region_id, way_key, profile, points)',
-        rows,
-      );
+      await copyRows(client, 'routing_ways (region_id, way_key, profile, points)', rows);
     }
 
     if (uncoveredCount > 0) {
