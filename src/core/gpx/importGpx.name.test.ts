@@ -22,6 +22,10 @@ describe('source of the name', () => {
     expect(await importName(text)).toBe('Tour');
   });
 
+  it('takes a name that follows the points', async () => {
+    expect(await importName(formatGpx(`<trk>${SEGMENT}<name>Tour</name></trk>`))).toBe('Tour');
+  });
+
   it('falls back to the file name without its extension', async () => {
     expect(await importName(formatTrackGpx(' ', LINE), 'Day 1.5.GPX')).toBe('Day 1.5');
   });
@@ -38,6 +42,7 @@ describe('text of the name', () => {
     ['Up <![CDATA[&amp; <down>]]>', 'Up &amp; <down>'],
     ['Two\r\n  lines', 'Two lines'],
     ['007', '007'],
+    [`The "Nose" > Ann's =/`, `The "Nose" > Ann's =/`],
   ])('reads %j', async (markup, expected) => {
     expect(await importName(formatTrackGpx(markup, LINE))).toBe(expected);
   });

@@ -46,7 +46,7 @@ class GpxCollector implements XmlVisitor {
   private documentName: string | null = null;
   private pointCount = 0;
 
-  visitElement(name: string, attributes: XmlAttributes | undefined): void {
+  visitElement(name: string, attributes: XmlAttributes): void {
     switch (name) {
       case 'trkpt':
         return this.addPoint(this.tracks, attributes);
@@ -92,11 +92,11 @@ class GpxCollector implements XmlVisitor {
     throw new GpxError('noPoints');
   }
 
-  private addPoint(builder: TrackBuilder, attributes: XmlAttributes | undefined): void {
+  private addPoint(builder: TrackBuilder, attributes: XmlAttributes): void {
     this.pointCount += 1;
     if (this.pointCount > MAX_POINT_COUNT) throw new GpxError('tooManyPoints');
-    const latText = attributes?.lat ?? '';
-    const lonText = attributes?.lon ?? '';
+    const latText = attributes.lat ?? '';
+    const lonText = attributes.lon ?? '';
     const lat = parseCoordinate(latText, 90);
     const lon = parseCoordinate(lonText, 180);
     if (Number.isNaN(lat)) throw this.createValueError('latitude', latText);

@@ -4,6 +4,12 @@ const MAX_DEPTH = 100;
 /** Text beyond this length is dropped. It is far above any number, time or stored name. */
 const MAX_TEXT_LENGTH = 2000;
 
+/**
+ * Marks an attribute that stands for a text element: `<a><b>1</b></a>` is written `<a @b="1"/>`,
+ * which fast-xml-parser reads in under half the time. An XML name cannot contain this character.
+ */
+export const TEXT_ATTRIBUTE_PREFIX = '@';
+
 /** The elements to keep. All others are dropped with their content. */
 export interface XmlStructure {
   rootName: string;
@@ -11,7 +17,7 @@ export interface XmlStructure {
   childNames: ReadonlyMap<string, readonly string[]>;
 }
 
-/** A well-formed document with one part of the original's elements, without namespace prefixes. */
+/** A balanced document with one part of the original's elements, without namespace prefixes. */
 export interface XmlFragment {
   xml: string;
   /** Number of leading start tags that repeat ancestors from the previous fragment. */
@@ -26,6 +32,8 @@ export class FragmentBuilder {
   /** Local names of the open elements that are kept; they are the outermost of `openNames`. */
   private readonly keptNames: string[] = [];
   private xml = '';
+  /** `true` while `xml` ends in a start tag that lacks its `>` and can take more attributes. */
+  private isStartTagOpen = false;
   private reopenedCount = 0;
   /** Text of the open text element; `null` when none is open. */
   private text: string | null = null;
@@ -58,15 +66,28 @@ export class FragmentBuilder {
       return;
     }
     keptNames.push(name);
-    this.xml += `<${name}${attributes}>`;
-    if (!structure.childNames.has(name)) this.text = '';
+    if (structure.childNames.has(name)) {
+      this.closeStartTag();
+      this.xml += `<${name}${attributes}`;
+      this.isStartTagOpen = true;
+    } else {
+      this.text = '';
+    }
   }
 
   closeElement(qualifiedName: string): void {
     if (this.openNames.pop() !== qualifiedName) throw new GpxError('unreadable');
     if (this.keptNames.length <= this.openNames.length) return;
-    this.xml += `${this.text ?? ''}</${this.keptNames.pop()}>`;
-    this.text = null;
+    const name = this.keptNames.pop();
+    if (this.text === null) {
+      this.xml += this.isStartTagOpen ? '/>' : `</${name}>`;
+      this.isStartTagOpen = false;
+    } else {
+      this.xml += this.isStartTagOpen
+        ? ` ${TEXT_ATTRIBUTE_PREFIX}${name}="${this.text.replaceAll('"', '&quot;')}"`
+        : `<${name}>${this.text}</${name}>`;
+      this.text = null;
+    }
   }
 
   addText(escapedText: string): void {
@@ -81,10 +102,16 @@ export class FragmentBuilder {
   /** Returns the elements collected since the previous call, or `null` inside a text element. */
   takeFragment(): XmlFragment | null {
     if (this.text !== null) return null;
+    this.closeStartTag();
     const endTags = this.keptNames.map((name) => `</${name}>`).reverse();
     const fragment = { xml: this.xml + endTags.join(''), reopenedCount: this.reopenedCount };
     this.xml = this.keptNames.map((name) => `<${name}>`).join('');
     this.reopenedCount = this.keptNames.length;
     return fragment;
+  }
+
+  private closeStartTag(): void {
+    if (this.isStartTagOpen) this.xml += '>';
+    this.isStartTagOpen = false;
   }
 }

@@ -3,7 +3,8 @@ import { escapeXmlText } from './escaping';
 import type { FragmentBuilder } from './fragmentBuilder';
 
 const MAX_TAG_LENGTH = 20_000;
-const START_TAG_PATTERN = /^<([^\s/>"'=]+)((?:\s+[^\s/>"'=]+\s*=\s*(?:"[^"]*"|'[^']*'))*)\s*(\/?)>/;
+const START_TAG_PATTERN =
+  /^<([^\s/>"'=]+)((?:\s+[^\s/>"'=@]+\s*=\s*(?:"[^"]*"|'[^']*'))*)\s*(\/?)>/;
 const CDATA_START = '<![CDATA[';
 const CDATA_END = ']]>';
 

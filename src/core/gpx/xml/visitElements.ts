@@ -2,7 +2,12 @@ import { XMLParser } from 'fast-xml-parser';
 
 import { GpxError } from '../gpxError';
 import { unescapeXmlText } from './escaping';
-import { FragmentBuilder, type XmlFragment, type XmlStructure } from './fragmentBuilder';
+import {
+  FragmentBuilder,
+  TEXT_ATTRIBUTE_PREFIX,
+  type XmlFragment,
+  type XmlStructure,
+} from './fragmentBuilder';
 import { assertDocumentComplete, scanMarkup } from './scanMarkup';
 
 /** About 5 ms of work without a JIT compiler. */
@@ -12,7 +17,7 @@ export type XmlAttributes = Partial<Record<string, string>>;
 
 export interface XmlVisitor {
   /** Called for an element that can have children, before they are visited. */
-  visitElement(name: string, attributes: XmlAttributes | undefined): void;
+  visitElement(name: string, attributes: XmlAttributes): void;
   visitTextElement(name: string, text: string, parentName: string): void;
 }
 
@@ -38,6 +43,15 @@ function parseFragment(xml: string): OrderedNode[] {
   }
 }
 
+function visitElement(name: string, attributes: XmlAttributes, visitor: XmlVisitor): void {
+  visitor.visitElement(name, attributes);
+  for (const key in attributes) {
+    if (!key.startsWith(TEXT_ATTRIBUTE_PREFIX)) continue;
+    const text = unescapeXmlText(attributes[key] ?? '');
+    visitor.visitTextElement(key.slice(TEXT_ATTRIBUTE_PREFIX.length), text, name);
+  }
+}
+
 function visitFragment(fragment: XmlFragment, structure: XmlStructure, visitor: XmlVisitor): void {
   let reopenedCount = fragment.reopenedCount;
 
@@ -50,7 +64,7 @@ function visitFragment(fragment: XmlFragment, structure: XmlStructure, visitor: 
         continue;
       }
       if (reopenedCount > 0) reopenedCount -= 1;
-      else visitor.visitElement(name, node[':@']);
+      else visitElement(name, node[':@'] ?? {}, visitor);
       visitNodes(children, name);
     }
   }
