@@ -46,6 +46,16 @@ function isSamePlace(first: Place, second: Place): boolean {
   );
 }
 
+/** Returns the first distinct places of `candidates`, up to the result limit. */
+export function selectDistinctPlaces(candidates: Candidate[]): Place[] {
+  const places: Place[] = [];
+  for (const { terms, importance, ...place } of candidates) {
+    if (!places.some((other) => isSamePlace(place, other))) places.push(place);
+    if (places.length === MAX_RESULT_COUNT) break;
+  }
+  return places;
+}
+
 /** Returns the best distinct places, best first. */
 export function rankCandidates(
   candidates: Candidate[],
@@ -61,11 +71,5 @@ export function rankCandidates(
     const matchScore = scoreExactMatch(terms) || scoreTypoMatch(terms) - TYPO_PENALTY;
     return matchScore + candidate.importance - distancePenalty;
   };
-
-  const places: Place[] = [];
-  for (const { terms, importance, ...place } of sort(candidates, (item) => -computeScore(item))) {
-    if (!places.some((other) => isSamePlace(place, other))) places.push(place);
-    if (places.length === MAX_RESULT_COUNT) break;
-  }
-  return places;
+  return selectDistinctPlaces(sort(candidates, (candidate) => -computeScore(candidate)));
 }

@@ -25,6 +25,8 @@ const REGION: TestRegion = {
     { point: [400, 100], kind: 'settlement', tags: { name: 'Ordinota' } },
     { point: [4000, 100], kind: 'settlement', tags: { name: 'Ordino' } },
     { point: [500, 100], kind: 'peak', tags: { name: 'Мусала' } },
+    { point: [550, 100], kind: 'peak', tags: { name: 'Pic de Juclar' } },
+    { point: [9000, 100], kind: 'lake', tags: { name: 'Estany de Juclar' } },
     { point: [600, 100], kind: 'lake', tags: { name: 'Lac Noir' } },
     { point: [0, 50_000], kind: 'lake', tags: { name: 'Lac Noire' } },
     { point: FAR_AWAY, kind: 'pass', tags: { name: 'Col du Crépuscule' } },
@@ -57,6 +59,9 @@ describe('searchPlaces', () => {
     ['the start of a later word', 'comap', 'Refugi de Comapedrosa'],
     ['words with one left out', 'refugi coma', 'Refugi de Comapedrosa'],
     ['a name with a word added', 'comapedrosa hut', 'Refugi de Comapedrosa'],
+    ['a name with a longer word added', 'мусала mountain', 'Мусала'],
+    ['a name with a typo and a word added', 'materhorn north', 'Matterhorn'],
+    ['a nearby name with two typos', 'komapedrossa', 'Refugi de Comapedrosa'],
     ['a compound typed as two words', 'coma pedrosa', 'Refugi de Comapedrosa'],
     ['another case and spelling of ß', 'GROSSGLOCKNER', 'Großglockner'],
     ['a name in Cyrillic', 'муса', 'Мусала'],
@@ -86,6 +91,10 @@ describe('searchPlaces', () => {
 
   it('ranks equal matches by distance', async () => {
     assert.deepEqual(await searchLabels('lac no', [0, 49_000]), ['Lac Noire', 'Lac Noir']);
+  });
+
+  it('ranks the kind that the query names first', async () => {
+    assert.deepEqual(await searchLabels('juclar lake'), ['Estany de Juclar', 'Pic de Juclar']);
   });
 
   it('returns 15 results at most', async () => {

@@ -1,0 +1,2 @@
+-- Up Migration
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
