@@ -3,22 +3,10 @@ import { bisectLeft } from 'd3-array';
 import { computeDistanceM } from '@core/geo/distance';
 
 import type { Topology } from './graph';
+import { findJunctionNodeIds } from './junctions';
 import { forEachIndex } from './timeSlices';
 import type { WayProfile } from './wayProfile';
-import { BARRIER_NODE_ID, INSERTED_NODE_ID, type WayTable } from './wayTable';
-
-/** Returns the sorted ids of the nodes that occur more than once. */
-function findJunctionNodeIds(nodeIds: Float64Array): Float64Array {
-  const sortedIds = nodeIds.slice().sort();
-  const junctionIds: number[] = [];
-  for (let index = 1; index < sortedIds.length; index++) {
-    const id = sortedIds[index]!;
-    if (id === sortedIds[index - 1] && id !== sortedIds[index + 1]) junctionIds.push(id);
-  }
-  return new Float64Array(
-    junctionIds.filter((id) => id !== INSERTED_NODE_ID && id !== BARRIER_NODE_ID),
-  );
-}
+import { BARRIER_NODE_ID, type WayTable } from './wayTable';
 
 async function computeSegmentLengthsM(ways: WayTable): Promise<Float32Array> {
   const { lats, lons, pointOffsets } = ways;
@@ -55,7 +43,7 @@ function buildAdjacency(
 /** Splits the ways into edges at junctions and barriers. */
 export async function buildTopology(ways: WayTable): Promise<Topology> {
   const { nodeIds, pointOffsets } = ways;
-  const junctionNodeIds = findJunctionNodeIds(nodeIds);
+  const junctionNodeIds = await findJunctionNodeIds(nodeIds);
   let vertexCount = junctionNodeIds.length;
 
   function findJunctionVertex(point: number): number | null {

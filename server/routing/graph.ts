@@ -37,8 +37,8 @@ export interface Components {
 export interface RoutingGraph extends Topology, Components {
   /** `Infinity` against a one-way restriction. */
   arcCosts: Float64Array;
-  /** Bounding boxes of the edges, in longitude and latitude. */
-  edgeIndex: Flatbush;
+  /** Bounding boxes of the edges, in longitude and latitude. See edgeIndex.ts. */
+  edgeIndexShards: Flatbush[];
   /** For each vertex, its costs from and to each landmark. See landmarks.ts. */
   landmarkCosts: Int32Array;
 }

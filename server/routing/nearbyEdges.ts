@@ -1,6 +1,7 @@
 import { createRuler } from '@core/geo/distance';
 import type { LatLon } from '@core/models/geo';
 
+import { findEdgesInBbox } from './edgeIndex';
 import { getEdgeProfile, getForwardArc, type RoutingGraph } from './graph';
 import { getArcSpan, type EdgeLocation } from './span';
 import { ALPINE_SAC_GRADE } from './wayProfile';
@@ -27,7 +28,7 @@ export function findSnapCandidates(
   const getY = (point: number): number => (graph.lats[point]! - lat) * metersPerLatDegree;
 
   const nearestByComponent = new Map<number, SnapCandidate>();
-  for (const edge of graph.edgeIndex.search(...ruler.bufferPoint([lon, lat], radiusM))) {
+  for (const edge of findEdgesInBbox(graph, ruler.bufferPoint([lon, lat], radiusM))) {
     const { structure, sacGrade } = getEdgeProfile(graph, edge);
     // A waypoint above a tunnel is meant for the surface.
     if (structure === 'tunnel') continue;
@@ -54,5 +55,5 @@ export function findSnapCandidates(
 }
 
 export function hasEdgeNearby(graph: RoutingGraph, { lat, lon }: LatLon, radiusM: number): boolean {
-  return graph.edgeIndex.search(...createRuler(lat).bufferPoint([lon, lat], radiusM)).length > 0;
+  return findEdgesInBbox(graph, createRuler(lat).bufferPoint([lon, lat], radiusM)).length > 0;
 }
