@@ -5,7 +5,7 @@ import { range, sum } from 'd3-array';
 import fc from 'fast-check';
 
 import { RequestError } from '../requestError';
-import { computeOracleCost } from '../testing/routeOracle';
+import { createRouteOracle } from '../testing/routeOracle';
 import { buildTestGraph, createWay, toPosition, type TestPoint } from '../testing/testGraph';
 import type { OsmTags } from './classifyWay';
 import { Router } from './router';
@@ -54,7 +54,7 @@ describe('path search', () => {
         fc.pre(!(legs instanceof RequestError) || legs.message.includes('one-way'));
 
         const cost = legs instanceof RequestError ? Infinity : sum(legs, (leg) => leg.cost);
-        const expected = computeOracleCost(graph, snapWaypoints(graph, waypoints));
+        const expected = createRouteOracle(graph)(snapWaypoints(graph, waypoints));
         assert.ok(cost === expected || Math.abs(cost - expected) < 1e-6, `${cost} != ${expected}`);
       },
     );
