@@ -186,6 +186,19 @@ describe('MapOverlay', () => {
     expect(toJSON).toHaveBeenCalledTimes(1);
   });
 
+  it('passes icon-padding as an array, which Android requires', () => {
+    const layers: Overlay['layers'] = [
+      { id: 'pin', type: 'symbol', layout: { 'icon-padding': 4 } },
+    ];
+
+    render(<MapOverlay id="pins" anchor="pin" data={EMPTY_DATA} layers={layers} />);
+
+    expect(getNativeView('MLRNLayer').props.reactStyle.iconPadding.stylevalue).toEqual({
+      type: 'array',
+      value: [{ type: 'number', value: 4 }],
+    });
+  });
+
   it('sends new data', () => {
     const data: FeatureCollection = { ...EMPTY_DATA, bbox: [8, 46, 9, 47] };
     render(createOverlay(EMPTY_DATA, 1));
