@@ -26,7 +26,15 @@ export function ModalSheet({
   const insets = useSafeAreaInsets();
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={sheetProps.title} style={styles.backdrop}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={sheetProps.title}
+        // React Native's View does not map `aria-modal` to this prop, which confines VoiceOver.
+        accessibilityViewIsModal
+        onAccessibilityEscape={sheetProps.onClose}
+        style={styles.backdrop}
+      >
         <KeyboardAvoidingView behavior="padding" style={commonStyles.fill}>
           <Pressable
             aria-hidden

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Quantity } from '@core/format/quantities';
 
 import { AppText } from './AppText';
+import { commonStyles } from './commonStyles';
 import type { TextVariant } from './theme';
 
 interface QuantityTextProps {
@@ -21,11 +22,10 @@ export function QuantityText({
     <AppText variant={variant} isAccent={isAccent}>
       {value}
       {unit !== '' && (
-        // An undefined lineHeight inherits the number's; iOS would clip the number to a smaller one.
         <AppText
           isAccent={isAccent}
           maxFontSizeMultiplier={1}
-          style={{ lineHeight: undefined }}
+          style={commonStyles.inheritLineHeight}
         >{`\u00A0${unit}`}</AppText>
       )}
     </AppText>

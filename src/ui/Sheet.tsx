@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '@core/tokens';
@@ -11,9 +11,9 @@ import { commonStyles } from './commonStyles';
 import { IconButton } from './IconButton';
 import { useBackButton } from './useBackButton';
 import { useMeasuredHeight } from './useMeasuredHeight';
+import { useSlideInStyle } from './useSlideInStyle';
 
 const SWIPE_DISTANCE = 24;
-const SLIDE_DURATION_MS = 220;
 
 export interface SheetProps {
   title?: string;
@@ -48,6 +48,7 @@ export function Sheet({
   const [viewportHeight, onViewportLayout] = useMeasuredHeight();
   const [contentHeight, setContentHeight] = useState(0);
   const isScrollable = viewportHeight !== null && contentHeight > viewportHeight + 1;
+  const slideInStyle = useSlideInStyle();
   useBackButton(onClose);
 
   const swipeGesture = Gesture.Pan()
@@ -61,8 +62,7 @@ export function Sheet({
 
   return (
     <Animated.View
-      entering={SlideInDown.duration(SLIDE_DURATION_MS)}
-      style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+      style={[styles.sheet, slideInStyle, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
       <GestureDetector gesture={swipeGesture}>
         <View style={styles.header} collapsable={false}>

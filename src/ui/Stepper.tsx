@@ -26,8 +26,8 @@ export function Stepper({
         <AppText>{label}</AppText>
         <AppText variant="figure" isAccent aria-live="polite">
           {valueText}
-          {isAtMinimum && <AppText> lowest</AppText>}
-          {isAtMaximum && <AppText> highest</AppText>}
+          {isAtMinimum && <AppText style={commonStyles.inheritLineHeight}> lowest</AppText>}
+          {isAtMaximum && <AppText style={commonStyles.inheritLineHeight}> highest</AppText>}
         </AppText>
       </View>
       <IconButton

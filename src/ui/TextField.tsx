@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, fontSizes, radii, sizes, spacing } from '@core/tokens';
 
@@ -9,13 +9,17 @@ import { fontFamilies } from './fonts';
 import { Notice } from './Notice';
 import { MAX_FONT_SCALE } from './theme';
 
+/** iOS makes the highlight translucent itself. Android would draw white text on opaque amber. */
+const SELECTION_COLOR = Platform.OS === 'android' ? `${colors.accent}66` : colors.accent;
+
 /** A text input with the app's type and colors, and no frame. */
 export function BareTextInput({ style, ...inputProps }: TextInputProps): ReactElement {
   return (
     <TextInput
       keyboardAppearance="dark"
       cursorColor={colors.accent}
-      selectionColor={colors.accent}
+      selectionColor={SELECTION_COLOR}
+      selectionHandleColor={colors.accent}
       placeholderTextColor={colors.text}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.input, style]}

@@ -23,6 +23,8 @@ export const commonStyles = StyleSheet.create({
   },
   accentOutline: { borderColor: colors.accent },
   disabledOutline: { borderColor: colors.outline, borderStyle: 'dashed' },
+  /** For small text nested in large text. On a phone, its line height would clip the large text. */
+  inheritLineHeight: { lineHeight: undefined },
   /** For layout views above the map, which must not take its touches. */
   passThrough: { pointerEvents: 'box-none' },
   ignoreTouches: { pointerEvents: 'none' },

@@ -22,6 +22,12 @@ const navigationTheme = {
   colors: { ...DarkTheme.colors, background: colors.background, card: colors.background },
 };
 
+const STACK_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, a swipe anywhere goes back by default, which competes with map and chart drags.
+  fullScreenGestureEnabled: false,
+};
+
 function useIsAppReady(): boolean {
   const { loaded } = useStores();
   const [areStoresLoaded, setAreStoresLoaded] = useState(false);
@@ -48,7 +54,7 @@ export function RootLayout(): ReactElement | null {
       <StatusBar style="light" />
       <ThemeProvider value={navigationTheme}>
         <PaperProvider theme={paperTheme}>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenOptions={STACK_OPTIONS} />
           <RouteImportSheet />
           <UnsavedHikeSheet />
           <StatusRefresher />
