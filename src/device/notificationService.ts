@@ -9,6 +9,7 @@ import { toPermissionStatus } from './permissionStatus';
 const CHANNEL_NAMES: Record<LocalNotification['id'], string> = {
   sunset: 'Sunset warning',
   'off-route': 'Off-route alert',
+  'position-lost': 'Lost position',
 };
 
 /** Alternating pauses and vibrations, long enough to be felt through a pocket. */

@@ -2,7 +2,7 @@ import type { PermissionStatus } from './location';
 
 export interface LocalNotification {
   /** A notification replaces a scheduled or displayed one that has the same `id`. */
-  id: 'sunset' | 'off-route';
+  id: 'sunset' | 'off-route' | 'position-lost';
   title: string;
   body: string;
 }

@@ -1,6 +1,7 @@
 import type { Services } from '@services/services';
 
 import { connectLocationTracking } from './connectLocationTracking';
+import { connectPositionLostAlert } from './connectPositionLostAlert';
 import { connectLockScreen } from './lockScreen/connectLockScreen';
 import { createMapStore, type MapStore } from './mapStore';
 import { createMessagesStore, type MessagesStore } from './messagesStore';
@@ -54,6 +55,7 @@ export function createStores(services: Services): Stores {
     // Restoring a session needs the settings, and can save it to the routes.
     await session.getState().load();
     connectLocationTracking(services, { messages, permissions, position, session });
+    connectPositionLostAlert(services, { session });
     connectLockScreen(services, { session, settings });
   }
 

@@ -1,5 +1,6 @@
 import type { RouteShape } from '@core/models/route';
 import type { TrackPoint } from '@core/models/session';
+import type { LocalNotification } from '@services/notifications';
 import type { Stores } from '@state/createStores';
 import type { SessionState } from '@state/session/sessionState';
 
@@ -71,7 +72,7 @@ export class SimulatedPhone {
     this.stores = await launchStores(this.services);
   }
 
-  getNotificationTitles(id: 'sunset' | 'off-route'): string[] {
+  getNotificationTitles(id: LocalNotification['id']): string[] {
     const notifications = this.services.outputs.getAll('notification');
     return notifications
       .filter((notification) => notification.id === id)
