@@ -43,7 +43,7 @@ const areaFailureSchema = z.enum([
   'incompatible',
   'disk-full',
   'too-large',
-  /** The pack completed without tiles or without some glyphs or icons. */
+  /** The pack lacks tiles, glyphs or icons, or the server no longer covers the whole area. */
   'incomplete',
   /** The area was done, but its pack or GeoJSON is no longer readable. */
   'missing',

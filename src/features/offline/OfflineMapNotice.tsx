@@ -4,12 +4,13 @@ import { getBboxCenter } from '@core/geo/bbox';
 import { buildMapStyle } from '@core/map/style/buildMapStyle';
 import type { MapStyleName } from '@core/models/geo';
 import { findStoredMapGap, type StoredMapGap } from '@core/offline/storedMap';
-import { useIsOnline } from '@features/common/useSystemFlags';
 import type { MapViewport } from '@services/map';
 import { useServices } from '@services/ServicesContext';
 import { useAppStore, useStores } from '@state/StoresContext';
 import { ActionChip } from '@ui/ActionChip';
 import { Chip } from '@ui/Chip';
+
+import { useIsServerUnreachable } from './useIsServerUnreachable';
 
 interface OfflineMapNoticeProps {
   viewport: MapViewport | null;
@@ -47,18 +48,17 @@ function GapChip({ gap }: { gap: StoredMapGap }): ReactElement {
   }
 }
 
-/** Offline, says when the Map tab shows a position, zoom or style that is not stored. */
+/** Without the server, says when the Map tab shows a position, zoom or style that is not stored. */
 export function OfflineMapNotice({
   viewport,
   styleName,
 }: OfflineMapNoticeProps): ReactElement | null {
   const { serverUrl } = useServices();
-  const isOnline = useIsOnline();
   const areas = useAppStore('offline', (state) => state.areas);
   const style = useMemo(() => buildMapStyle(styleName, serverUrl), [styleName, serverUrl]);
-  if (isOnline || viewport === null) return null;
+  const view = viewport && { center: getBboxCenter(viewport.bbox), zoom: viewport.zoom, styleName };
+  const gap = view && findStoredMapGap(view, style, areas);
+  const isServerUnreachable = useIsServerUnreachable(gap !== null);
 
-  const view = { center: getBboxCenter(viewport.bbox), zoom: viewport.zoom, styleName };
-  const gap = findStoredMapGap(view, style, areas);
-  return gap && <GapChip gap={gap} />;
+  return gap && isServerUnreachable ? <GapChip gap={gap} /> : null;
 }

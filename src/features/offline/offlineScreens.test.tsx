@@ -3,11 +3,15 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { buildRoute } from '@core/library/buildRoute';
 import type { Bbox, GeometryPoint } from '@core/models/geo';
 import type { OfflineArea } from '@core/offline/area';
+import { ServerUnavailableError } from '@services/remoteApi';
 import { STALL_TIMEOUT_MS } from '@state/offline/downloadPack';
 import type { TestServices } from '@test/fakes/createTestServices';
 import { AREA_BBOX, buildArea, buildManifest, FEATURES } from '@test/offline/offlineSamples';
-import { createOfflineTestServices, storeDoneArea } from '@test/offline/offlineTestServices';
+import { createOfflineTestServices } from '@test/offline/offlineTestServices';
+import { storeDoneArea } from '@test/offline/storeDoneArea';
 import { renderApp, type TestApp } from '@test/renderApp';
+
+import { PROBE_INTERVAL_MS } from './useIsServerUnreachable';
 
 const ROUTE_GEOMETRY: GeometryPoint[] = [
   [46.48, 8.48, 1500],
@@ -207,6 +211,16 @@ describe('Map tab', () => {
     await pressButton(app, /No offline map here/);
 
     expect(screen.queryByText(/No offline map/)).toBeNull();
+  });
+
+  it('says that the view is not stored on a connection that carries no data', async () => {
+    const app = await launchApp('/', await createServicesWith(buildArea()));
+    await app.panMap({ bbox: OUTSIDE_BBOX, zoom: 13 });
+    app.services.remoteApi.getManifest = () => Promise.reject(new ServerUnavailableError());
+
+    await app.advanceTime(PROBE_INTERVAL_MS + 1000);
+
+    expect(screen.getByText('No offline map here')).toBeTruthy();
   });
 
   it.each([

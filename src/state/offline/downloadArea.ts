@@ -1,6 +1,7 @@
 import { buildMapStyle } from '@core/map/style/buildMapStyle';
 import type { OfflineArea } from '@core/offline/area';
 import { setAreaBytes } from '@core/offline/areaTransitions';
+import { listUncoveredBboxes } from '@core/offline/bboxCover';
 import { RESERVED_DISK_BYTES } from '@core/offline/downloadEstimate';
 import { computeResourceKey, getPackZoomRange } from '@core/tiles/styleResources';
 import type { AreaRepository } from '@data/areaRepository';
@@ -33,6 +34,16 @@ async function storeFeatures(
   return (await repository.getFeatureSizes()).get(area.id) ?? 0;
 }
 
+/** MapLibre stores a tile that the server answers with 404 as empty, and reports nothing. */
+async function isAreaServed(
+  { services }: DownloadContext,
+  area: OfflineArea,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const { coverage } = (await services.remoteApi.getManifest(signal)).tileSets.topo;
+  return area.coveredBboxes.every((bbox) => listUncoveredBboxes(bbox, coverage).length === 0);
+}
+
 async function storeParts(
   context: DownloadContext,
   area: OfflineArea,
@@ -44,6 +55,7 @@ async function storeParts(
   // A server with a wrong PUBLIC_URL would fill the pack under URLs that the map never requests.
   const servedStyle = await services.remoteApi.getMapStyle(area.style, signal);
   if (computeResourceKey(servedStyle) !== resourceKey) return 'incompatible';
+  if (!(await isAreaServed(context, area, signal))) return 'incomplete';
 
   // A complete pack requests nothing more, and the URLs of a pack cannot be changed.
   if (area.failure === 'incomplete' || area.resourceKey !== resourceKey) {
@@ -60,11 +72,13 @@ async function storeParts(
     ...getPackZoomRange(style, area),
   };
   // A resumed pack counts its stored resources again from zero.
-  return downloadPack(services, request, signal, (packBytes) =>
+  const result = await downloadPack(services, request, signal, (packBytes) =>
     areaList.updateArea(area.id, (current) =>
       setAreaBytes(current, Math.max(current.bytes, featureBytes + packBytes)),
     ),
   );
+  if (result !== 'done') return result;
+  return (await isAreaServed(context, area, signal)) ? 'done' : 'incomplete';
 }
 
 /** Stores the area's GeoJSON and its pack. Never rejects. */

@@ -4,11 +4,8 @@ import { buildMapStyle } from '@core/map/style/buildMapStyle';
 import type { OfflineArea } from '@core/offline/area';
 import type { TestServices } from '@test/fakes/createTestServices';
 import { AREA_BBOX, buildArea } from '@test/offline/offlineSamples';
-import {
-  createOfflineTestServices,
-  launchOfflineStore,
-  storeDoneArea,
-} from '@test/offline/offlineTestServices';
+import { createOfflineTestServices, launchOfflineStore } from '@test/offline/offlineTestServices';
+import { storeDoneArea } from '@test/offline/storeDoneArea';
 
 import type { OfflineStore } from './offlineStore';
 

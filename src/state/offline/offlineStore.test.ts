@@ -70,6 +70,24 @@ describe('downloads', () => {
     expect([getArea().failure, ...messages.getState().queue]).toEqual(['refused', REFUSAL_MESSAGE]);
   });
 
+  it('fails the area when the server stops covering part of it during the download', async () => {
+    const id = await startArea();
+    services.remoteApi.getManifest = async () =>
+      buildManifest({ coverage: [[8.4, 46.4, 8.5, 46.6]] });
+
+    await completePack(id);
+
+    expect(getArea()).toMatchObject({ state: 'failed', failure: 'incomplete' });
+  });
+
+  it('creates no pack when the server no longer covers the area', async () => {
+    services.remoteApi.getManifest = async () => buildManifest({ coverage: [] });
+
+    await startArea();
+
+    expect(services.offlinePacks.packs.size).toBe(0);
+  });
+
   it('creates no pack when the served style has other URLs than the displayed one', async () => {
     services.remoteApi.getMapStyle = async (name) => buildMapStyle(name, 'http://internal-host');
 
