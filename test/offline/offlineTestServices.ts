@@ -1,8 +1,6 @@
 import { jest } from '@jest/globals';
 
 import type { Manifest } from '@core/api/manifest';
-import type { OfflineArea } from '@core/offline/area';
-import { createAreaRepository } from '@data/areaRepository';
 import { createMessagesStore, type MessagesStore } from '@state/messagesStore';
 import { createOfflineStore, type OfflineStore } from '@state/offline/offlineStore';
 
@@ -11,7 +9,6 @@ import {
   terminateProcess,
   type TestServices,
 } from '../fakes/createTestServices';
-import { COMPLETE_PACK_STATUS } from '../fakes/fakeOfflinePacks';
 import { buildManifest, FEATURES } from './offlineSamples';
 
 /** Test services whose backend, in its mode `success`, answers with `manifest` and `FEATURES`. */
@@ -26,18 +23,6 @@ export function createOfflineTestServices(manifest: Manifest = buildManifest()):
     return { ...reply, body: body ?? reply.body };
   };
   return services;
-}
-
-/** Stores the record, the GeoJSON and a complete pack, as an earlier launch would have. */
-export async function storeDoneArea(services: TestServices, area: OfflineArea): Promise<void> {
-  const repository = createAreaRepository(services.storage, services.files);
-  await repository.save(area);
-  await repository.saveFeatures(area.id, FEATURES);
-  services.offlinePacks.packs.set(area.id, {
-    request: { area, styleUrl: '', minZoom: area.minZoom, maxZoom: area.maxZoom },
-    status: COMPLETE_PACK_STATUS,
-    listener: null,
-  });
 }
 
 /** Ends the previous process, and loads and verifies a new store. Needs Jest's fake timers. */

@@ -14,7 +14,8 @@ import {
 } from '@test/hikes/hikeScreen';
 import { createLoopShape, createShape, createStraightShape } from '@test/hikes/syntheticRoutes';
 import { buildArea } from '@test/offline/offlineSamples';
-import { createOfflineTestServices, storeDoneArea } from '@test/offline/offlineTestServices';
+import { createOfflineTestServices } from '@test/offline/offlineTestServices';
+import { storeDoneArea } from '@test/offline/storeDoneArea';
 import { pressButton } from '@test/routes/screenActions';
 
 const CLIMB = createStraightShape(8000, 800);

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createTestServices, setDiskFull } from '@test/fakes/createTestServices';
 import { buildArea } from '@test/offline/offlineSamples';
-import { storeDoneArea } from '@test/offline/offlineTestServices';
+import { storeDoneArea } from '@test/offline/storeDoneArea';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/routes/screenActions';
 
