@@ -155,3 +155,25 @@ test('sends no request for an aborted signal', async () => {
   await expect(remoteApi.search('hut', null, AbortSignal.abort())).rejects.toThrow();
   expect(backend.requests).toHaveLength(0);
 });
+
+test.each<[string, object, () => Promise<unknown>]>([
+  ['search', { label: 'Gotthard Pass' }, () => remoteApi.search('pass', null)],
+  ['imagery', { url: '/photos/1.jpg' }, () => remoteApi.imagery(POSITION)],
+  [
+    'poi',
+    { title: 'Gotthard Pass', summary: 'Mountain pass in Switzerland.', imageUrl: null },
+    () => remoteApi.poi([8, 46, 9, 47]),
+  ],
+])('accepts a %s reply without the optional fields', async (_, fields, sendRequest) => {
+  replyOnceWith(200, [{ id: 'Q1', lat: 46.55, lon: 8.56, ...fields }]);
+
+  await expect(sendRequest()).resolves.toMatchObject([{ id: 'Q1' }]);
+});
+
+test('gives the features of an area 60 s for each attempt', async () => {
+  const adapter = jest.fn(createStandInAdapter(backend, () => true));
+
+  await createRemoteApi(serverUrl, { adapter }).getAreaFeatures([8, 46, 9, 47]);
+
+  expect(adapter).toHaveBeenCalledWith(expect.objectContaining({ timeout: 60_000 }));
+});

@@ -16,6 +16,8 @@ import { mapStyleSchema } from '@core/tiles/styleResources';
 import { RequestRejectedError, ServerUnavailableError, type RemoteApi } from '@services/remoteApi';
 
 const TIMEOUT_MS = 10_000;
+/** The timeout includes the transfer, and the GeoJSON of a large area is several megabytes. */
+const AREA_FEATURES_TIMEOUT_FACTOR = 6;
 const RETRY_DELAY_MS = 500;
 
 export interface RemoteApiOptions {
@@ -97,6 +99,7 @@ export function createRemoteApi(serverUrl: string, options: RemoteApiOptions = {
     getAreaFeatures: (bbox, signal) =>
       sendRequest(areaFeaturesSchema, {
         url: '/features',
+        timeout: timeoutMs * AREA_FEATURES_TIMEOUT_FACTOR,
         params: { bbox: bbox.join(',') },
         signal,
       }),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { GeometryPoint } from '@core/models/geo';
+import { defineLargeArray, isNumberWithin } from '@core/models/largeArray';
 import { routeSummarySchema, waypointSchema } from '@core/models/route';
 import { sessionRecordSchema } from '@core/models/session';
 
@@ -8,10 +9,6 @@ import { defineVersionedFormat } from './versionedJson';
 
 /** The largest magnitude that `Date` accepts. */
 const MAX_TIMESTAMP_MS = 8.64e15;
-
-function isNumberWithin(value: unknown, limit: number): boolean {
-  return typeof value === 'number' && value >= -limit && value <= limit;
-}
 
 function isGeometryPoint(value: unknown): boolean {
   return (
@@ -24,11 +21,6 @@ function isGeometryPoint(value: unknown): boolean {
 
 function isTimestamp(value: unknown): boolean {
   return value === null || isNumberWithin(value, MAX_TIMESTAMP_MS);
-}
-
-/** Validates in place: `z.array` copies every element, which takes seconds at 100,000 points. */
-function defineLargeArray<Item>(isItem: (value: unknown) => boolean): z.ZodType<Item[]> {
-  return z.custom<Item[]>((value) => Array.isArray(value) && value.every(isItem));
 }
 
 const pointsSchema = z
@@ -66,5 +58,10 @@ export type RouteRecord = z.infer<typeof recordSchema>;
 export const routePointsFormat = defineVersionedFormat(1, pointsSchema);
 /** Second line of a route's file. */
 export const routeMetadataFormat = defineVersionedFormat(1, metadataSchema);
+/** The part of that line that search needs. */
+export const routeWaypointsFormat = defineVersionedFormat(
+  1,
+  metadataSchema.pick({ waypoints: true }),
+);
 /** A route's entry in the key-value storage. */
 export const routeRecordFormat = defineVersionedFormat(1, recordSchema);

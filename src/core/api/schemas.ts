@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { latitudeSchema, latLonSchema, longitudeSchema } from '../models/geo';
-import { placePropertiesSchema, placeSchema } from '../models/place';
+import { defineLargeArray, isNumberWithin } from '../models/largeArray';
+import { placeKindSchema, placePropertiesSchema, placeSchema } from '../models/place';
 import { difficultySchema, surfaceSchema } from '../models/route';
 
 export const WAYPOINT_COUNT_RANGE = { min: 2, max: 25 } as const;
@@ -33,14 +34,20 @@ export const routeReplySchema = z.object({
 });
 export type RouteReply = z.infer<typeof routeReplySchema>;
 
-export const searchReplySchema = z.array(placeSchema);
+/** A kind that a later server adds reads as `other`. */
+export const searchReplySchema = z.array(
+  placeSchema.extend({
+    kind: placeKindSchema.catch('other'),
+    elevationM: placeSchema.shape.elevationM.default(null),
+  }),
+);
 
 /** `url` is a path on the server; `RemoteApi` resolves it against the server's address. */
 export const trailImageSchema = latLonSchema.extend({
   id: z.string(),
   url: z.string(),
-  takenAt: z.iso.datetime().nullable(),
-  credit: z.string().nullable(),
+  takenAt: z.iso.datetime().nullable().default(null),
+  credit: z.string().nullable().default(null),
 });
 export type TrailImage = z.infer<typeof trailImageSchema>;
 export const imageryReplySchema = z.array(trailImageSchema);
@@ -51,13 +58,20 @@ export const poiSchema = latLonSchema.extend({
   title: z.string(),
   summary: z.string(),
   imageUrl: z.string().nullable(),
-  imageCredit: z.string().nullable(),
-  articleUrl: z.string().nullable(),
+  imageCredit: z.string().nullable().default(null),
+  articleUrl: z.string().nullable().default(null),
 });
 export type Poi = z.infer<typeof poiSchema>;
 export const poiReplySchema = z.array(poiSchema);
 
 const positionSchema = z.tuple([longitudeSchema, latitudeSchema]);
+const lineSchema = defineLargeArray<z.infer<typeof positionSchema>>(
+  (value) =>
+    Array.isArray(value) &&
+    value.length === 2 &&
+    isNumberWithin(value[0], 180) &&
+    isNumberWithin(value[1], 90),
+);
 
 /** Huts as points; via ferratas and named trails as lines. */
 export const areaFeaturesSchema = z.object({
@@ -68,7 +82,7 @@ export const areaFeaturesSchema = z.object({
       properties: placePropertiesSchema,
       geometry: z.discriminatedUnion('type', [
         z.object({ type: z.literal('Point'), coordinates: positionSchema }),
-        z.object({ type: z.literal('LineString'), coordinates: z.array(positionSchema) }),
+        z.object({ type: z.literal('LineString'), coordinates: lineSchema }),
       ]),
     }),
   ),

@@ -5,14 +5,15 @@ const OVERVIEW_MARGIN_M = 150;
 
 /** `geometry` must have at least one point. */
 export function computeBbox(geometry: readonly GeometryPoint[]): Bbox {
-  const bbox: Bbox = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lat, lon] of geometry) {
-    bbox[0] = Math.min(bbox[0], lon);
-    bbox[1] = Math.min(bbox[1], lat);
-    bbox[2] = Math.max(bbox[2], lon);
-    bbox[3] = Math.max(bbox[3], lat);
-  }
-  return bbox;
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  // Without a JIT compiler, destructuring each point takes several times as long.
+  geometry.forEach((point) => {
+    if (point[1] < west) west = point[1];
+    if (point[0] < south) south = point[0];
+    if (point[1] > east) east = point[1];
+    if (point[0] > north) north = point[0];
+  });
+  return [west, south, east, north];
 }
 
 export function getBboxCenter([west, south, east, north]: Bbox): LatLon {

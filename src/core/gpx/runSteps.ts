@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '../yieldToEventLoop';
+
 /** Steps run back to back for this long, which keeps the screen responsive during an import. */
 const SLICE_DURATION_MS = 10;
 
@@ -19,7 +21,7 @@ export async function runSteps<Result>(
     if (step.done) return step.value;
     if (performance.now() - sliceStartMs < SLICE_DURATION_MS) continue;
     onProgress?.(step.value);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     sliceStartMs = performance.now();
   }
   throw new Error('signal was aborted before the last step');

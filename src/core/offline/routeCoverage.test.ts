@@ -33,6 +33,13 @@ describe('computeRouteCoverage', () => {
     expect(computeRouteCoverage(L_SHAPE, buildAreas([2, 1, 3, 2]))).toBe('none');
   });
 
+  it.each([99, 100, 101])('is partial when only edge %i of a long route is not stored', (index) => {
+    const geometry = Array.from({ length: 250 }, (_, step): GeometryPoint => [step / 10, 1]);
+    const areas = buildAreas([0, -1, 2, (index - 1) / 10], [0, index / 10, 2, 30]);
+
+    expect(computeRouteCoverage({ geometry, segmentStartIndices: [0] }, areas)).toBe('partial');
+  });
+
   it('ignores the gap between two segments', () => {
     const shape = { ...L_SHAPE, segmentStartIndices: [0, 2] };
 

@@ -1,5 +1,7 @@
+import { range } from 'd3-array';
+
 import { computeBbox, containsBbox, expandBbox, intersectBboxes } from '../geo/bbox';
-import type { Bbox } from '../models/geo';
+import type { Bbox, GeometryPoint } from '../models/geo';
 import type { RouteShape, RouteSummary } from '../models/route';
 import { AREA_ZOOM_RANGE, type AreaSelection, type OfflineArea } from './area';
 import { listUncoveredBboxes } from './bboxCover';
@@ -9,6 +11,9 @@ const ROUTE_MARGIN_M = 2000;
 
 /** Below this zoom the tiles lack the 20 m contours and the minor trails. */
 export const MIN_NAVIGATION_ZOOM = 13;
+
+/** Edges are checked one by one only in a section of this many points that is partly covered. */
+const SECTION_POINT_COUNT = 100;
 
 export type RouteCoverage = 'full' | 'partial' | 'none';
 
@@ -47,6 +52,17 @@ export function getCoverageFromBbox(
   return isCovered(routeBbox, detailed) ? 'full' : null;
 }
 
+/** Returns the bbox of each edge that ends at one of `indices`, or of the point after a gap. */
+function listEdgeBboxes(
+  geometry: readonly GeometryPoint[],
+  segmentStarts: ReadonlySet<number>,
+  indices: readonly number[],
+): Bbox[] {
+  return indices.map((index) =>
+    computeBbox(geometry.slice(segmentStarts.has(index) ? index : index - 1, index + 1)),
+  );
+}
+
 /** An edge between two points counts as covered only when its whole bbox is. Gaps are skipped. */
 export function computeRouteCoverage(
   { geometry, segmentStartIndices }: RouteShape,
@@ -54,13 +70,19 @@ export function computeRouteCoverage(
 ): RouteCoverage {
   const { stored, detailed } = listCovers(computeBbox(geometry), areas);
   const segmentStarts = new Set(segmentStartIndices);
+  const isStored = (bbox: Bbox): boolean =>
+    stored.some((cover) => intersectBboxes(cover, bbox) !== null);
   let isAnyStored = false;
   let isAllDetailed = true;
-  for (let index = 0; index < geometry.length; index++) {
-    const startIndex = segmentStarts.has(index) ? index : index - 1;
-    const edgeBbox = computeBbox(geometry.slice(startIndex, index + 1));
-    isAnyStored ||= stored.some((cover) => intersectBboxes(cover, edgeBbox) !== null);
-    isAllDetailed &&= isCovered(edgeBbox, detailed);
+  for (const startIndex of range(0, geometry.length, SECTION_POINT_COUNT)) {
+    const endIndex = Math.min(startIndex + SECTION_POINT_COUNT, geometry.length);
+    const sectionBbox = computeBbox(geometry.slice(Math.max(startIndex - 1, 0), endIndex));
+    const isUniform = !isStored(sectionBbox) || isCovered(sectionBbox, detailed);
+    const bboxes = isUniform
+      ? [sectionBbox]
+      : listEdgeBboxes(geometry, segmentStarts, range(startIndex, endIndex));
+    isAnyStored ||= bboxes.some(isStored);
+    isAllDetailed &&= bboxes.every((bbox) => isCovered(bbox, detailed));
     if (isAnyStored && !isAllDetailed) return 'partial';
   }
   return isAllDetailed ? 'full' : 'none';

@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { bisectRight, range } from 'd3-array';
 
 import { computeDistanceM } from '../geo/distance';
 import type { GeometryPoint, LatLon } from '../models/geo';
@@ -56,7 +56,11 @@ export function sliceLines(profile: RouteProfile, fromM: number, toM: number): G
     return [lat, lon];
   };
 
-  return segmentStartIndices.flatMap((firstIndex, segmentIndex) => {
+  const findSegmentIndex = (alongM: number): number =>
+    bisectRight(segmentStartIndices, findEdgePosition(profile, alongM).index) - 1;
+
+  return range(findSegmentIndex(fromM), findSegmentIndex(toM) + 1).flatMap((segmentIndex) => {
+    const firstIndex = segmentStartIndices[segmentIndex] ?? 0;
     const lastIndex = (segmentStartIndices[segmentIndex + 1] ?? geometry.length) - 1;
     const startM = Math.max(fromM, profile.alongM[firstIndex] ?? 0);
     const endM = Math.min(toM, profile.alongM[lastIndex] ?? 0);

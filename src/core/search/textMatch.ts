@@ -19,14 +19,23 @@ function foldText(text: string): string {
 }
 
 function splitWords(query: string): string[] {
-  return foldText(query.normalize()).split(/\s+/).filter(Boolean);
+  return foldLabel(query).split(/\s+/).filter(Boolean);
+}
+
+/** Returns the form of `label` that the result of `createQueryMatcher` takes. */
+export function foldLabel(label: string): string {
+  return foldText(label.normalize());
+}
+
+/** Returns a predicate that is `true` for a folded label with every word of `query`. */
+export function createQueryMatcher(query: string): (foldedLabel: string) => boolean {
+  const words = splitWords(query);
+  return (foldedLabel) => words.length > 0 && words.every((word) => foldedLabel.includes(word));
 }
 
 /** Returns `true` when `label` contains every word of `query`, ignoring case and accents. */
 export function matchesQuery(label: string, query: string): boolean {
-  const foldedLabel = foldText(label.normalize());
-  const words = splitWords(query);
-  return words.length > 0 && words.every((word) => foldedLabel.includes(word));
+  return createQueryMatcher(query)(foldLabel(label));
 }
 
 /** Prefers an occurrence at the start of a word. */
