@@ -104,6 +104,19 @@ describe('recovery', () => {
     expect(JSON.parse(storage.entries.get(V1_RECORD_KEY) ?? '')).toEqual(JSON.parse(V1_RECORD));
   });
 
+  it('completes a deletion that removed only the file', async () => {
+    const { repository, storage } = setUp({ record: V1_RECORD });
+    expect(await repository.loadRecords()).toEqual({ records: [], unreadableCount: 0 });
+    expect(storage.entries.size).toBe(0);
+  });
+
+  it('deletes a route when the removal of its record fails', async () => {
+    const { repository, storage } = setUp({ file: V1_FILE, record: V1_RECORD });
+    jest.spyOn(storage, 'removeItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await repository.deleteRoute('track-1');
+    expect((await repository.loadRecords()).records).toEqual([]);
+  });
+
   it('keeps a copy of an unreadable record when it rebuilds it', async () => {
     const { repository, storage } = setUp({ file: V1_FILE, record: '{"vers' });
     expect((await repository.loadRecords()).records).toHaveLength(1);

@@ -7,6 +7,7 @@ import {
   routeMetadataFormat,
   routePointsFormat,
   routeRecordFormat,
+  routeWaypointsFormat,
   type RouteMetadata,
   type RouteRecord,
 } from './routeFormats';
@@ -69,6 +70,11 @@ export function createRouteRepository(
     }
   }
 
+  /** Ignores failure: the next start-up removes a record that has no file. */
+  function removeRecord(id: string): Promise<void> {
+    return collection.remove(id).catch(() => undefined);
+  }
+
   async function writeFile(pointsLine: string, metadata: RouteMetadata): Promise<RouteRecord> {
     const record = buildRecord(pointsLine, metadata);
     // A crash between the two writes must leave no record rather than an outdated one.
@@ -87,9 +93,14 @@ export function createRouteRepository(
 
   return {
     async loadRecords() {
-      const { records, unreadableIds } = await collection.loadAll();
-      const unindexedIds = new Set([...unreadableIds, ...(await listFileIds())]);
-      for (const { id } of records) unindexedIds.delete(id);
+      const loaded = await collection.loadAll();
+      const unindexedIds = new Set([...loaded.unreadableIds, ...(await listFileIds())]);
+      const records: RouteRecord[] = [];
+      for (const record of loaded.records) {
+        // A record without a file is the remainder of an interrupted deletion.
+        if (unindexedIds.delete(record.id)) records.push(record);
+        else await removeRecord(record.id);
+      }
 
       let unreadableCount = 0;
       for (const id of unindexedIds) {
@@ -113,7 +124,7 @@ export function createRouteRepository(
 
     async loadWaypoints({ id, metadataOffset }) {
       const metadataLine = await files.readText(getFilePath(id), metadataOffset);
-      return routeMetadataFormat.parse(metadataLine ?? '').waypoints;
+      return routeWaypointsFormat.parse(metadataLine ?? '').waypoints;
     },
 
     async saveRoute(route, session) {
@@ -142,7 +153,7 @@ export function createRouteRepository(
     async deleteRoute(id) {
       // On a full disk the key-value database needs the space that the file frees.
       await files.deleteFile(getFilePath(id));
-      await collection.remove(id);
+      await removeRecord(id);
     },
 
     async getStorageBytes() {

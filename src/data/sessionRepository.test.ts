@@ -21,9 +21,11 @@ function readFixture(fileName: string): string {
 }
 
 /** Loads the fixture, with the text of the files in `replacements` replaced. */
-function loadSessions(replacements: Record<string, string> = {}): Promise<StoredSession[]> {
+function loadSessions(
+  replacements: Record<string, string> = {},
+  files = new StandInFiles(),
+): Promise<StoredSession[]> {
   const storage = new StandInStorage();
-  const files = new StandInFiles();
   for (const fileName of FILE_NAMES) {
     const text = replacements[fileName] ?? readFixture(fileName);
     if (fileName === 'snapshot.json') storage.entries.set('session/hike', text);
@@ -50,6 +52,21 @@ describe('session repository', () => {
       walkedM: expect.closeTo(200, 0),
       route: { remainingM: expect.closeTo(800, 0) },
     });
+  });
+
+  it('restores a session when the files of another one cannot be read', async () => {
+    const files = new StandInFiles();
+    const { readText } = files;
+    files.entries.set('sessions/old.journal', '');
+    files.readText = (filePath, byteOffset) =>
+      filePath.includes('old')
+        ? Promise.reject(new Error('I/O error'))
+        : readText(filePath, byteOffset);
+
+    expect(await loadSessions({}, files)).toMatchObject([
+      { session: { id: 'hike' }, unreadablePart: null },
+      { session: { id: 'old' }, unreadablePart: 'everything' },
+    ]);
   });
 
   it.each(FILE_NAMES)('restores a usable session from any corruption of %s', async (fileName) => {

@@ -94,7 +94,10 @@ export function createSessionRepository(
     const earlierPoints = (await readPoints(paths.track)).filter(
       ({ t }) => t < (journalFixes[0]?.t ?? Infinity),
     );
-    const fixes = [...earlierPoints, ...journalFixes];
+    return buildFromFixes(id, [...earlierPoints, ...journalFixes]);
+  }
+
+  function buildFromFixes(id: string, fixes: TrackPoint[]): StoredSession {
     return {
       session: fixes.reduce(applyLocationFix, createSession(id, fixes[0]?.t ?? 0, null)),
       writer: createSessionWriter(snapshots, files, NOTHING_WRITTEN),
@@ -115,8 +118,12 @@ export function createSessionRepository(
         (id) => !loaded.records.some((record) => record.id === id),
       );
       const stored = await Promise.all([
-        ...loaded.records.map((record) => restoreSession(record, journalSizes.get(record.id) ?? 0)),
-        ...idsWithoutSnapshot.map((id) => rebuildSession(id)),
+        ...loaded.records.map((record) =>
+          restoreSession(record, journalSizes.get(record.id) ?? 0).catch(() =>
+            buildFromFixes(record.id, []),
+          ),
+        ),
+        ...idsWithoutSnapshot.map((id) => rebuildSession(id).catch(() => buildFromFixes(id, []))),
       ]);
       return stored.sort((first, second) => second.session.startedAtMs - first.session.startedAtMs);
     },

@@ -46,3 +46,14 @@ test('keeps a copy of unreadable text when it saves over it', async () => {
 
   expect(await storage.getItem('unreadable/settings')).toBe('{"version":2}');
 });
+
+test('does not save over text that it can neither read nor copy', async () => {
+  const storage = createStorage('settings', 'stored text');
+  jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('I/O error'));
+  const repository = createSettingsRepository(storage);
+  await repository.load();
+
+  await expect(repository.save(DEFAULT_SETTINGS)).rejects.toThrow();
+
+  expect(storage.entries.get('settings')).toBe('stored text');
+});

@@ -15,7 +15,10 @@ export interface StoredValue<Value> {
   remove(): Promise<void>;
 }
 
-/** Stores one value under `key`. Unreadable text is copied to `unreadable/KEY` before any write. */
+/**
+ * Stores one value under `key`. Unreadable text is copied to `unreadable/KEY` before any write, and
+ * the write rejects when that copy fails.
+ */
 export function createStoredValue<Value>(
   storage: Omit<KeyValueStorage, 'getEntries'>,
   key: string,
@@ -26,7 +29,7 @@ export function createStoredValue<Value>(
 
   async function copyStoredText(): Promise<void> {
     // The text is read again, because the failure may have been in reading it.
-    const text = await storage.getItem(key).catch(() => null);
+    const text = await storage.getItem(key);
     if (text !== null) await storage.setItem(`unreadable/${key}`, text);
     isUnreadable = false;
   }

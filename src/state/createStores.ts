@@ -1,3 +1,4 @@
+import { addReadRetry } from '@data/readRetry';
 import type { Services } from '@services/services';
 
 import { connectLocationTracking } from './connectLocationTracking';
@@ -33,7 +34,8 @@ export interface Stores {
 }
 
 /** Creates the stores and starts loading them. It needs no React, so a headless launch uses it. */
-export function createStores(services: Services): Stores {
+export function createStores(baseServices: Services): Stores {
+  const services = { ...baseServices, ...addReadRetry(baseServices) };
   const messages = createMessagesStore();
   const settings = createSettingsStore(services, { messages });
   const routes = createRoutesStore(services, { messages });

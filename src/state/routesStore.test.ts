@@ -120,6 +120,14 @@ describe('changes', () => {
 });
 
 describe('loadSavedWaypoints', () => {
+  it('reads the file of an unchanged route once', async () => {
+    const { services, getState } = await launch();
+    await getState().savePlan(createPlan());
+    await getState().loadSavedWaypoints();
+    await getState().loadSavedWaypoints();
+    expect(services.files.readPaths).toHaveLength(1);
+  });
+
   it('returns labelled waypoints with the current name of their route', async () => {
     const { getState } = await launch();
     const { id } = await getState().savePlan(createPlan());

@@ -10,11 +10,14 @@ import {
 } from '@core/library/buildRoute';
 import type { Route, RouteSummary, Waypoint } from '@core/models/route';
 import type { SessionRecord } from '@core/models/session';
+import { yieldToEventLoop } from '@core/yieldToEventLoop';
 import type { RouteRecord } from '@data/routeFormats';
 import { createRouteRepository } from '@data/routeRepository';
 import type { Services } from '@services/services';
 
 import type { MessagesStore } from './messagesStore';
+
+const ROUTES_PER_SLICE = 50;
 
 export interface SavedWaypoint extends Waypoint {
   routeId: string;
@@ -23,7 +26,6 @@ export interface SavedWaypoint extends Waypoint {
 
 /** An action that writes rejects when the write fails, and then changes nothing. */
 export interface RoutesState {
-  isLoaded: boolean;
   /** Newest first. A summary keeps its identity until its route changes. */
   summaries: RouteSummary[];
   /** Finished sessions, newest first. `routeId` is `null` once that route is deleted. */
@@ -78,6 +80,7 @@ export function createRoutesStore(
   let recordsById = new Map<string, RouteRecord>();
   // The map, the session and the summary often need the same route, and cache by its identity.
   let lastLoadedRoute: Route | null = null;
+  const waypointsByRecord = new WeakMap<RouteRecord, SavedWaypoint[]>();
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   /** Runs storage operations one at a time, so that none reads a route that another is writing. */
@@ -95,6 +98,18 @@ export function createRoutesStore(
     return { id: system.createId(), createdAt: getNowIso(), updatedAt: getNowIso() };
   }
 
+  async function loadWaypoints(id: string): Promise<SavedWaypoint[]> {
+    const record = recordsById.get(id);
+    if (record === undefined || record.summary.waypointCount === 0) return [];
+    const waypoints =
+      waypointsByRecord.get(record) ??
+      (await repository.loadWaypoints(record))
+        .filter(({ label }) => label)
+        .map((waypoint) => ({ ...waypoint, routeId: id, routeName: record.summary.name }));
+    waypointsByRecord.set(record, waypoints);
+    return waypoints;
+  }
+
   return createStore<RoutesState>()((set) => {
     function publishChange(id: string, record: RouteRecord | null): void {
       if (record === null) recordsById.delete(id);
@@ -110,7 +125,6 @@ export function createRoutesStore(
     }
 
     return {
-      isLoaded: false,
       summaries: [],
       sessions: [],
 
@@ -124,7 +138,7 @@ export function createRoutesStore(
           } catch {
             showMessage('Your routes could not be loaded. Close Duskline and open it again.');
           }
-          set({ isLoaded: true, ...listRecords(recordsById) });
+          set(listRecords(recordsById));
         }),
 
       loadRoute: (id) =>
@@ -133,18 +147,16 @@ export function createRoutesStore(
           return lastLoadedRoute;
         }).catch(() => null),
 
-      loadSavedWaypoints: () =>
-        enqueue(async () => {
-          const savedWaypoints: SavedWaypoint[] = [];
-          for (const record of recordsById.values()) {
-            if (record.summary.waypointCount === 0) continue;
-            const source = { routeId: record.id, routeName: record.summary.name };
-            for (const waypoint of await repository.loadWaypoints(record).catch(() => [])) {
-              if (waypoint.label) savedWaypoints.push({ ...waypoint, ...source });
-            }
-          }
-          return savedWaypoints;
-        }),
+      async loadSavedWaypoints() {
+        const ids = await enqueue(async () => [...recordsById.keys()]);
+        const waypointLists: SavedWaypoint[][] = [];
+        for (const id of ids) {
+          waypointLists.push(await enqueue(() => loadWaypoints(id)).catch(() => []));
+          // File reads are synchronous on a phone, so without this the search field would freeze.
+          if (waypointLists.length % ROUTES_PER_SLICE === 0) await yieldToEventLoop();
+        }
+        return waypointLists.flat();
+      },
 
       getStorageBytes: () => enqueue(() => repository.getStorageBytes()),
 
