@@ -146,3 +146,22 @@ test('saves a new route when the edited one has been deleted', async () => {
 
   expect(getRoutes().summaries).toMatchObject([{ name: 'Hike again' }]);
 });
+
+test('saves one route when Save is pressed twice', async () => {
+  const { getPlanner, getRoutes } = await launchWithComputedPlan();
+
+  await Promise.all([getPlanner().saveRoute('Hike'), getPlanner().saveRoute('Hike')]);
+
+  expect(getRoutes().summaries).toHaveLength(1);
+});
+
+test('does not open a saved plan that loads after the planner has closed', async () => {
+  const { id } = await (await launchWithComputedPlan()).getPlanner().saveRoute('Hike');
+  const { getPlanner } = await launch();
+
+  const loading = getPlanner().editRoute(id);
+  getPlanner().closeDraft();
+  await loading;
+
+  expect(getPlanner().draft).toEqual(EMPTY_DRAFT);
+});

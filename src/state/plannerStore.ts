@@ -56,7 +56,10 @@ export interface PlannerState {
   /** Resolves to `false` after a failure, and when an edit or `cancelComputation` aborted it. */
   computeRoute(): Promise<boolean>;
   cancelComputation(): void;
-  /** Needs a current result, and rejects when the write fails. The draft stays, as that route's. */
+  /**
+   * Needs a current result, and rejects when the write fails. The draft stays, as that route's.
+   * A call during a save returns that save's result.
+   */
   saveRoute(name: string): Promise<RouteSummary>;
   /** Replaces the draft with a saved plan. */
   editRoute(routeId: string): Promise<void>;
@@ -74,6 +77,7 @@ export function createPlannerStore(
   const repository = createPlannerRepository(storage, files);
   const { showMessage } = messages.getState();
   let abortController: AbortController | null = null;
+  let pendingSave: Promise<RouteSummary> | null = null;
 
   function reportWriteFailure(): void {
     showMessage('Your plan could not be stored. Free some space before you close Duskline.');
@@ -81,6 +85,13 @@ export function createPlannerStore(
 
   function removeStoredDraft(): void {
     Promise.all([repository.draft.remove(), repository.result.remove()]).catch(reportWriteFailure);
+  }
+
+  /** Aborts the previous computation or load. An edit or `closeDraft` aborts the returned signal. */
+  function startRequest(): AbortSignal {
+    abortController?.abort();
+    abortController = new AbortController();
+    return abortController.signal;
   }
 
   return createStore<PlannerState>()((set, get) => {
@@ -95,6 +106,17 @@ export function createPlannerStore(
       get().cancelComputation();
       set({ draft, result, hasUnsavedChanges: false, selectedPlace: null });
       removeStoredDraft();
+    }
+
+    async function saveDraft(name: string): Promise<RouteSummary> {
+      const { draft, result } = get();
+      if (result === null || !isResultCurrent(result, draft)) {
+        throw new Error('saveRoute needs a result that matches the draft');
+      }
+      const plan = buildRoutePlan(name, draft, result);
+      const summary = await routes.getState().savePlan(plan, draft.routeId);
+      if (get().draft === draft) replaceDraft({ ...draft, routeId: summary.id }, result);
+      return summary;
     }
 
     return {
@@ -144,9 +166,7 @@ export function createPlannerStore(
       selectPlace: (selectedPlace) => set({ selectedPlace }),
 
       async computeRoute() {
-        abortController?.abort();
-        abortController = new AbortController();
-        const { signal } = abortController;
+        const signal = startRequest();
         const request = buildRouteRequest(get().draft);
         set({ computation: { status: 'pending' } });
         try {
@@ -166,19 +186,13 @@ export function createPlannerStore(
         set({ computation: IDLE });
       },
 
-      async saveRoute(name) {
-        const { draft, result } = get();
-        if (result === null || !isResultCurrent(result, draft)) {
-          throw new Error('saveRoute needs a result that matches the draft');
-        }
-        const plan = buildRoutePlan(name, draft, result);
-        const summary = await routes.getState().savePlan(plan, draft.routeId);
-        if (get().draft === draft) replaceDraft({ ...draft, routeId: summary.id }, result);
-        return summary;
-      },
+      saveRoute: (name) => (pendingSave ??= saveDraft(name).finally(() => (pendingSave = null))),
 
       async editRoute(routeId) {
+        get().cancelComputation();
+        const signal = startRequest();
         const route = await routes.getState().loadRoute(routeId);
+        if (signal.aborted) return;
         if (route === null) showMessage('This route could not be opened.');
         else replaceDraft(createDraftFromRoute(route), createResultFromRoute(route));
       },

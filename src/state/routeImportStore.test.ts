@@ -72,3 +72,10 @@ it('replaces an error with the import of a document that is opened later', async
   await getState().importDocument(createGpxDocument('Ridge'));
   expect(getRouteNames()).toEqual(['Ridge']);
 });
+
+it('opens one picker when Import is pressed twice', async () => {
+  const { services, getState } = launch();
+  const pickDocument = jest.spyOn(services.documents, 'pickDocument');
+  await Promise.all([getState().pickDocument(), getState().pickDocument()]);
+  expect(pickDocument).toHaveBeenCalledTimes(1);
+});

@@ -38,6 +38,7 @@ export function createRouteImportStore(
 ): RouteImportStore {
   const waitingDocuments: ExternalDocument[] = [];
   let abortController = new AbortController();
+  let isPickerOpen = false;
 
   const store = createStore<RouteImportState>()((set, get) => {
     function showProgress(fileName: string | null, progress: number): void {
@@ -83,8 +84,11 @@ export function createRouteImportStore(
       status: { phase: 'idle' },
 
       async pickDocument() {
+        // The system rejects a second picker, as a double tap would open.
+        if (isPickerOpen) return;
+        isPickerOpen = true;
         try {
-          const document = await documents.pickDocument();
+          const document = await documents.pickDocument().finally(() => (isPickerOpen = false));
           if (document !== null) await get().importDocument(document);
         } catch {
           set({ status: { phase: 'failed', fileName: null, ...READ_FAILURE } });

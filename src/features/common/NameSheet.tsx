@@ -65,7 +65,7 @@ export function NameSheet({ title, initialName, onSave, onCancel }: NameSheetPro
             returnKeyType="done"
             onChangeText={field.onChange}
             onBlur={field.onBlur}
-            onSubmitEditing={() => void submitForm()}
+            onSubmitEditing={formState.isSubmitting ? undefined : () => void submitForm()}
           />
         )}
       />
