@@ -20,6 +20,7 @@ test.each([
   ['geo:46.50012,8.56034?z=14', 46.50012, 8.56034],
   ['https://maps.apple.com/?ll=-49.33150%2C-72.88630', -49.3315, -72.8863],
   ['https://www.google.com/maps/@42.5913,1.4436,15z', 42.5913, 1.4436],
+  ['https://google.com/maps/place/Hut/@42.5612,1.4001,12z/data=!8m2!3d42.58!4d1.45', 42.58, 1.45],
 ])('parses %s', (text, lat, lon) => {
   expect(parseCoordinates(text)).toEqual({
     lat: expect.closeTo(lat, 6),

@@ -13,6 +13,9 @@ const DECIMAL_COMMA_PAIR = /^[^,.]*\d,\d[^,.]*(?:, )?[^,.]*\d,\d[^,.]*$/;
 /** A pair inside a message or a maps link. Three decimals tell it from other numbers. */
 const EMBEDDED_PAIR = /(?<![\d.-])(-?\d{1,3}\.\d{3,})(?:, ?|%2C)(-?\d{1,3}\.\d{3,})/i;
 
+/** The pin of a Google Maps place link. The pair after its `@` is only the centre of the view. */
+const GOOGLE_PIN_PAIR = new RegExp(`!3d(-?${NUMBER})!4d(-?${NUMBER})`);
+
 type Match = (string | undefined)[];
 
 function normalizeText(text: string): string {
@@ -59,7 +62,7 @@ function matchPosition(text: string): Partial<LatLon> | null {
   }
 
   // `46,5` is one number with a decimal comma, so a pair needs a decimal point.
-  const pair = text.includes('.') ? DECIMAL_PAIR.exec(text) : null;
+  const pair = text.includes('.') ? (DECIMAL_PAIR.exec(text) ?? GOOGLE_PIN_PAIR.exec(text)) : null;
   // A hemisphere letter beside an embedded pair could change its signs.
   const decimal = pair ?? (/(^|[\s\d°])[SW]\b/.test(text) ? null : EMBEDDED_PAIR.exec(text));
   return decimal && { lat: Number(decimal[1]), lon: Number(decimal[2]) };
