@@ -5,6 +5,7 @@ import { computeOverviewBbox, getBboxCenter } from '@core/geo/bbox';
 import type { Bbox, LatLon, MapStyleName } from '@core/models/geo';
 import type { Place } from '@core/models/place';
 import type { Route } from '@core/models/route';
+import { wrapDegrees } from '@core/route/sampling';
 import {
   createMapPreferencesRepository,
   type MapPreferences,
@@ -50,6 +51,7 @@ export interface MapState extends MapPreferences {
   clearRoute(): void;
   /** A place or point of interest is also brought into view. */
   openSheet(sheet: MapSheet): void;
+  /** During a hike, a camera that the sheet had moved follows the hiker again. */
   closeSheet(): void;
 }
 
@@ -86,7 +88,10 @@ export function createMapStore(
       savePreferences();
     },
     setViewport(viewport) {
-      set({ viewport, lastCamera: { center: getBboxCenter(viewport.bbox), zoom: viewport.zoom } });
+      // The bounds of a map that was panned across the antimeridian exceed 180 degrees.
+      const { lat, lon } = getBboxCenter(viewport.bbox);
+      const center = { lat, lon: wrapDegrees(lon) };
+      set({ viewport, lastCamera: { center, zoom: viewport.zoom } });
     },
     setCameraFocus: (cameraFocus) => set({ cameraFocus }),
     followPosition() {
@@ -106,17 +111,28 @@ export function createMapStore(
       if (sheet.kind === 'place') set({ cameraFocus: { kind: 'point', center: sheet.place } });
       if (sheet.kind === 'poi') set({ cameraFocus: { kind: 'point', center: sheet.poi } });
     },
-    closeSheet: () => set({ sheet: null }),
+    closeSheet() {
+      set({ sheet: null });
+      const isCenteredOnSheet = get().cameraFocus.kind === 'point';
+      if (isCenteredOnSheet && session.getState().session) get().followPosition();
+    },
   }));
+
+  async function reloadSelectedRoute(routeId: string): Promise<void> {
+    const route = await routes.getState().loadRoute(routeId);
+    if (store.getState().selectedRoute?.id !== routeId) return;
+    store.setState({ selectedRoute: route, sheet: null });
+  }
 
   // Keeps the selected route in step with a rename, a replacement or a deletion.
   routes.subscribe(({ summaries }, previous) => {
-    const { selectedRoute, selectRoute, clearRoute } = store.getState();
+    const { selectedRoute, clearRoute } = store.getState();
     if (selectedRoute === null) return;
     const hasSelectedId = ({ id }: { id: string }): boolean => id === selectedRoute.id;
     const summary = summaries.find(hasSelectedId);
     if (summary === undefined) clearRoute();
-    else if (summary !== previous.summaries.find(hasSelectedId)) void selectRoute(summary.id);
+    else if (summary !== previous.summaries.find(hasSelectedId))
+      void reloadSelectedRoute(summary.id);
   });
 
   // A session has its own copy of the route, which the map shows instead of the selected one.
@@ -124,6 +140,12 @@ export function createMapStore(
     if (current.session?.id === previous.session?.id) return;
     store.getState().clearRoute();
     if (current.session) store.setState({ cameraFocus: { kind: 'position', zoom: HIKING_ZOOM } });
+  });
+
+  // The Point sheet's `alongM` refers to the previous direction.
+  session.subscribe((current, previous) => {
+    const isRouteChanged = current.session?.followedRoute !== previous.session?.followedRoute;
+    if (isRouteChanged && store.getState().sheet?.kind === 'point') store.getState().closeSheet();
   });
 
   return store;

@@ -1,13 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { computeBbox, computeOverviewBbox } from '@core/geo/bbox';
+import { computeBbox, computeOverviewBbox, getBboxCenter } from '@core/geo/bbox';
 import { getRouteProfile } from '@core/route/profile';
 import { getPositionAt } from '@core/route/sampling';
 import type { CameraTarget } from '@services/map';
 import { useAppStore } from '@state/StoresContext';
 
 import { MapCamera } from './MapCamera';
-import { useMapRegions } from './useMapRegions';
+import { REGION_ZOOM, useMapRegions } from './useMapRegions';
 import { useShownRoute } from './useShownRoute';
 
 /** About 11 m. Smaller changes do not move the camera, so the map stays idle while the hiker does. */
@@ -30,13 +30,15 @@ function PositionCamera({ zoom }: { zoom: number }): ReactElement {
   const pointM = useAppStore('map', ({ sheet }) => (sheet?.kind === 'point' ? sheet.alongM : null));
   const isZoomedOut = useAppStore(
     'map',
-    ({ viewport }) => (viewport?.zoom ?? 0) < MIN_REGIONAL_ZOOM,
+    ({ lastCamera }) => (lastCamera?.zoom ?? 0) < MIN_REGIONAL_ZOOM,
   );
   const [firstRegion] = useMapRegions();
   const fallbackBbox = isZoomedOut && lat === null ? firstRegion?.bbox : undefined;
 
   const target = useMemo((): CameraTarget | null => {
-    if (lat === null || lon === null) return fallbackBbox ? { bbox: fallbackBbox } : null;
+    if (lat === null || lon === null) {
+      return fallbackBbox ? { center: getBboxCenter(fallbackBbox), zoom: REGION_ZOOM } : null;
+    }
     if (shape === null || pointM === null) return { center: { lat, lon }, zoom };
     const point = getPositionAt(getRouteProfile(shape), pointM);
     return {

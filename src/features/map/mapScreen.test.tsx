@@ -1,5 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { FakeMapView } from '@test/fakes/FakeMap';
 import { createServicesBeforeSunset, openRoute, startHike } from '@test/hikes/hikeScreen';
 import {
   createLoopShape,
@@ -99,6 +100,19 @@ describe('camera', () => {
     await app.restart();
 
     expect(app.services.map.getView().props.initialCamera.center.lon).toBeCloseTo(16.35);
+  });
+
+  test('stays where it was left when the server answers before the map has loaded', async () => {
+    const app = await renderApp();
+    await app.panMap(FAR_VIEWPORT);
+    await app.setForeground(false);
+    await app.setForeground(true);
+    const setViewport = jest.spyOn(FakeMapView.prototype, 'setViewport').mockReturnValue();
+
+    await (await app.restart()).advanceTime(1000);
+    setViewport.mockRestore();
+
+    expect(app.services.map.getView().cameraMoves).toEqual([]);
   });
 });
 

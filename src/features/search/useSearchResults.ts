@@ -2,7 +2,6 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
 import { MAX_SEARCH_QUERY_LENGTH } from '@core/api/schemas';
-import { getBboxCenter } from '@core/geo/bbox';
 import { truncateText } from '@core/library/routeName';
 import type { LatLon } from '@core/models/geo';
 import { parseCoordinates } from '@core/search/coordinates';
@@ -38,8 +37,7 @@ function useDebouncedText(text: string): string {
 
 /** The server ranks by distance from here. It is rounded to about 1 km, which is all that needs. */
 function getRankingOrigin({ map, position }: Stores): LatLon | null {
-  const { viewport } = map.getState();
-  const origin = viewport === null ? position.getState().fix : getBboxCenter(viewport.bbox);
+  const origin = map.getState().lastCamera?.center ?? position.getState().fix;
   return origin && { lat: Number(origin.lat.toFixed(2)), lon: Number(origin.lon.toFixed(2)) };
 }
 
