@@ -80,7 +80,8 @@ export class SimulatedHiker {
   private async emitFix(): Promise<void> {
     if (this.path === null || !this.hasSignal) return;
     const { ele, bearingDeg, ...position } = this.path.getSample(this.distanceAlongM);
-    this.location.headings.emit(bearingDeg);
+    const isWalkingBack = this.activity.kind === 'walk' && this.activity.speedKmh < 0;
+    this.location.headings.emit(isWalkingBack ? (bearingDeg + 180) % 360 : bearingDeg);
     await this.location.emitFix({
       t: this.clock.getNowMs(),
       ...computeDestination(position, this.offset.distanceM, this.offset.bearingDeg),

@@ -61,7 +61,8 @@ function DirectionButton({ wayBack, onDone }: DirectionButtonProps): ReactElemen
     return <SecondaryButton label="Undo turn back" icon="redo-variant" onPress={undoTurnBack} />;
   }
   if (wayBack === null) return null;
-  const Button = wayBack.isGoingOnQuicker ? SecondaryButton : PrimaryButton;
+  const isOptional = wayBack.isGoingOnQuicker || wayBack.limit.kind === 'not-needed';
+  const Button = isOptional ? SecondaryButton : PrimaryButton;
   return <Button label="Turn back" icon="undo-variant" onPress={turnBack} />;
 }
 

@@ -19,8 +19,9 @@ export function HikeChips(): ReactElement {
   const isWalkingBackwards = useNavigationStatus(({ route }) => route?.isWalkingBackwards);
   const hasWarning = useNavigationStatus(({ sunsetWarning }) => sunsetWarning !== null);
   const isStorageFailing = useAppStore('session', (state) => state.isStorageFailing);
-  // A good signal gives up its space to the sunset banner.
-  const isGpsShown = gps !== null && (gps.isAccent || !hasWarning);
+  const isSheetOpen = useAppStore('map', (state) => state.sheet !== null);
+  // A good signal is hidden when the sunset banner or a sheet leaves little room for the map.
+  const isGpsShown = gps !== null && (gps.isAccent || !(hasWarning || isSheetOpen));
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { endsAtStart } from '@core/route/sampling';
 import { useAppStore, useStores } from '@state/StoresContext';
 import { ButtonRow } from '@ui/ButtonRow';
 import { SecondaryButton } from '@ui/SecondaryButton';
@@ -10,10 +11,29 @@ import { PanelFigures, WithBreaksLine } from './PanelFigures';
 import { PanelHeader } from './PanelHeader';
 import { RouteProfileChart } from './RouteProfileChart';
 import { SNOW_LABELS } from './SnowSheet';
+import { useNavigationStatus } from './useNavigationStatus';
+
+function SnowButton(): ReactElement {
+  const { openSheet } = useStores().map.getState();
+  const snowType = useAppStore('session', (state) => state.session?.snowType ?? 'none');
+  return (
+    <SecondaryButton
+      label={SNOW_LABELS[snowType]}
+      accessibilityLabel={`Snow mode: ${SNOW_LABELS[snowType]}`}
+      icon="snowflake"
+      isActive={snowType !== 'none'}
+      onPress={() => openSheet({ kind: 'snow' })}
+    />
+  );
+}
 
 function PanelButtons(): ReactElement {
   const { map, session } = useStores();
-  const snowType = useAppStore('session', (state) => state.session?.snowType ?? 'none');
+  const isTurnedBack = useAppStore('session', (state) => state.session?.turnedBackAtMs != null);
+  // The end of a one-way route can be a summit, from which the hiker has to return.
+  const isAtOneWayEnd = useNavigationStatus(
+    ({ route }) => route?.etaKind === 'arrived' && !endsAtStart(route.profile),
+  );
 
   async function stopHike(): Promise<void> {
     const id = await session.getState().stopSession();
@@ -22,13 +42,15 @@ function PanelButtons(): ReactElement {
 
   return (
     <ButtonRow>
-      <SecondaryButton
-        label={SNOW_LABELS[snowType]}
-        accessibilityLabel={`Snow mode: ${SNOW_LABELS[snowType]}`}
-        icon="snowflake"
-        isActive={snowType !== 'none'}
-        onPress={() => map.getState().openSheet({ kind: 'snow' })}
-      />
+      {isAtOneWayEnd && !isTurnedBack ? (
+        <SecondaryButton
+          label="Way back"
+          icon="undo-variant"
+          onPress={() => map.getState().openSheet({ kind: 'daylight' })}
+        />
+      ) : (
+        <SnowButton />
+      )}
       <SecondaryButton label="Stop" icon="stop" onPress={() => void stopHike()} />
     </ButtonRow>
   );

@@ -15,21 +15,16 @@ import { Touchable } from '@ui/Touchable';
 
 import { useNavigationStatus } from './useNavigationStatus';
 
-const SUNSET_ICON = <Icon name="weather-sunset-down" size={26} color={colors.accent} />;
-
 function SunsetTime({ time }: { time: Quantity }): ReactElement {
   // With AM or PM the time is too wide to have the icon beside it on a narrow phone.
   const hasPeriod = time.unit !== '';
   return (
     <>
       <View style={styles.line}>
-        {!hasPeriod && SUNSET_ICON}
+        {!hasPeriod && <Icon name="weather-sunset-down" size={26} color={colors.accent} />}
         <QuantityText quantity={time} />
       </View>
-      <View style={styles.line}>
-        {hasPeriod && SUNSET_ICON}
-        <AppText>Sunset</AppText>
-      </View>
+      <AppText>Sunset</AppText>
     </>
   );
 }

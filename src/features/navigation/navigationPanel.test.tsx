@@ -70,6 +70,15 @@ describe('panel', () => {
     expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
   });
 
+  test('offers the way back at the end of a one-way route', async () => {
+    const app = await startHike(createStraightShape(600));
+    await app.walk(4, 10 * 60);
+
+    await pressButton('Way back');
+
+    expect(screen.getByRole('button', { name: 'Turn back' })).toBeOnTheScreen();
+  });
+
   test('shows distance and moving time without a route', async () => {
     const app = await startRecording(CLIMB);
 

@@ -22,7 +22,7 @@ export function describeHeadline(status: NavigationStatus, formatters: Formatter
     return { label, ...distance, isAccent: isStopped, hasArrived: false };
   }
   if (route.etaKind === 'arrived') {
-    const label = 'Stop saves your hike';
+    const label = 'End of the route';
     return { label, value: 'Arrived', unit: '', isAccent: false, hasArrived: true };
   }
   const dayOffset = formatDayOffset(route.etaMs, nowMs);
