@@ -8,7 +8,7 @@ import { test } from './harness/previewTest';
 async function addFromSearch(preview: PreviewDriver, name: string, role: string): Promise<void> {
   await preview.press('Search places');
   await preview.app.getByRole('searchbox').fill(name);
-  await preview.press(new RegExp(`^${name}, (Settlement|Hut|Peak)`));
+  await preview.press(new RegExp(`^${name}, (Town or village|Hut|Peak)`));
   await preview.press(`Add as ${role}`);
 }
 

@@ -26,7 +26,7 @@ export function describeLatestStart(
         ...lines,
         withReturn.kind === 'start-by'
           ? { text: `With the way back, by ${formatClockTime(withReturn.atMs)}`, isWarning: false }
-          : { text: 'The way back no longer fits today', isWarning: true },
+          : { text: 'No daylight for the way back', isWarning: true },
       ];
     }
   }

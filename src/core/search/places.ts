@@ -7,7 +7,7 @@ import { placePropertiesSchema, type Place, type PlaceKind } from '../models/pla
 import { formatDegrees } from '../share/positionMessage';
 
 const KIND_LABELS: Record<PlaceKind, string> = {
-  settlement: 'Settlement',
+  settlement: 'Town or village',
   peak: 'Peak',
   pass: 'Pass',
   hut: 'Hut',

@@ -1,14 +1,16 @@
-import { least } from 'd3-array';
 import type { ReactElement } from 'react';
 
 import { getBboxCenter, intersectBboxes } from '@core/geo/bbox';
-import { computeDistanceM } from '@core/geo/distance';
+import { findNearestRegion } from '@core/offline/selectionBbox';
 import { useIsOnline } from '@features/common/useSystemFlags';
 import type { MapViewport } from '@services/map';
-import { useStores } from '@state/StoresContext';
+import { useAppStore, useStores } from '@state/StoresContext';
 import { ActionChip } from '@ui/ActionChip';
+import { Chip } from '@ui/Chip';
 
-import { useMapRegions } from './useMapRegions';
+import { REGION_ZOOM, useMapRegions } from './useMapRegions';
+
+const NO_MAP_STATUS = { icon: 'map-marker-off-outline', label: 'No map of this area' } as const;
 
 /** Online, explains a grey map outside the server's regions, and leads to the nearest one. */
 export function CoverageNotice({
@@ -19,18 +21,21 @@ export function CoverageNotice({
   const { setCameraFocus } = useStores().map.getState();
   const regions = useMapRegions();
   const isOnline = useIsOnline();
+  const hasRoute = useAppStore('map', (state) => state.selectedRoute !== null);
   if (!isOnline || viewport === null) return null;
   if (regions.some(({ bbox }) => intersectBboxes(bbox, viewport.bbox))) return null;
 
-  const center = getBboxCenter(viewport.bbox);
-  const nearest = least(regions, ({ bbox }) => computeDistanceM(center, getBboxCenter(bbox)));
+  const nearest = findNearestRegion(viewport.bbox, regions);
   if (nearest === undefined) return null;
+  // The action would lead away from the selected route, and its second line would cover it.
+  if (hasRoute) return <Chip {...NO_MAP_STATUS} isAccent />;
   return (
     <ActionChip
-      icon="map-marker-off-outline"
-      label="No map of this area"
+      {...NO_MAP_STATUS}
       actionLabel="Show the nearest"
-      onPress={() => setCameraFocus({ kind: 'bbox', bbox: nearest.bbox })}
+      onPress={() =>
+        setCameraFocus({ kind: 'point', center: getBboxCenter(nearest.bbox), zoom: REGION_ZOOM })
+      }
     />
   );
 }

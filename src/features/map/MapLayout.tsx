@@ -10,7 +10,9 @@ import { useMeasuredHeight } from '@ui/useMeasuredHeight';
 import { MapRail, RAIL_STEP } from './MapRail';
 
 const CAMERA_MARGIN = 28;
-const MIN_CAMERA_HEIGHT = 120;
+const MIN_CAMERA_HEIGHT = 88;
+/** Below this height of the uncovered map, width is cheaper to give up than height. */
+const SHORT_AREA_HEIGHT = 320;
 const SCALE_BAR_HEIGHT = 36;
 /** Assumed until the first layout, so that every control is rendered. */
 const MAX_AREA_HEIGHT = 1000;
@@ -30,6 +32,8 @@ interface MapLayoutProps {
   banner?: ReactNode;
   /** A column beside the rail: the search pill, a back button or chips. */
   topLeft?: ReactNode;
+  /** `topLeft` is one round button, so the camera can fit a route beside it. */
+  isTopLeftNarrow?: boolean;
   /** Round buttons at the right edge, most important first. Give each a key. */
   rail?: ReactElement[];
   /** Just above the sheet. Each is hidden when the controls above it leave no room. */
@@ -44,6 +48,7 @@ export function MapLayout({
   children,
   banner,
   topLeft,
+  isTopLeftNarrow = false,
   rail = [],
   bottomLeft,
   bottomRight,
@@ -61,20 +66,22 @@ export function MapLayout({
   const rowCount = Math.max(Math.floor((areaHeight ?? MAX_AREA_HEIGHT) / RAIL_STEP), minRowCount);
   const railWidth = Math.ceil(rail.length / rowCount) * RAIL_STEP;
   const hasRoomAtLeft = (topLeftHeight ?? 0) + RAIL_STEP <= (areaHeight ?? MAX_AREA_HEIGHT);
+  const scaleBarHeight = bottomLeft ? SCALE_BAR_HEIGHT : 0;
 
   const padding = useMemo(() => {
     if (screenHeight === null || headerHeight === null || areaHeight === null) return null;
     // The controls in the corners are avoided only as far as that leaves the camera enough height.
     const spareHeight = Math.max(areaHeight - CAMERA_MARGIN - MIN_CAMERA_HEIGHT, 0);
-    const top = Math.min(spareHeight, sizes.touchTarget + CAMERA_MARGIN);
-    const bottom = CAMERA_MARGIN + Math.min(spareHeight - top, SCALE_BAR_HEIGHT);
+    const isBesideTopLeft = isTopLeftNarrow && areaHeight < SHORT_AREA_HEIGHT;
+    const top = Math.min(spareHeight, CAMERA_MARGIN + (isBesideTopLeft ? 0 : sizes.touchTarget));
+    const bottom = CAMERA_MARGIN + Math.min(spareHeight - top, scaleBarHeight);
     return {
       top: headerHeight + top,
       right: CAMERA_MARGIN + railWidth,
       bottom: screenHeight - headerHeight - areaHeight + bottom,
-      left: CAMERA_MARGIN,
+      left: CAMERA_MARGIN + (isBesideTopLeft ? RAIL_STEP : 0),
     };
-  }, [screenHeight, headerHeight, areaHeight, railWidth]);
+  }, [screenHeight, headerHeight, areaHeight, railWidth, scaleBarHeight, isTopLeftNarrow]);
 
   return (
     <View style={styles.screen} onLayout={onScreenLayout}>

@@ -82,9 +82,9 @@ export function RouteSheet({ route }: { route: Route }): ReactElement {
         <AppText>A single point, with no line to follow.</AppText>
       )}
       <DifficultyWarning difficulty={route.difficulty} />
-      {isLine && <RouteNotes route={route} />}
-      {isLine && !isCollapsed && <LatestStartText shape={route} />}
       {!isCollapsed && <RouteOfflineStatus route={route} />}
+      {isLine && !isCollapsed && <LatestStartText shape={route} />}
+      {isLine && <RouteNotes route={route} />}
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ export function StartButtons({ route }: { route: Route | null }): ReactElement {
   const [isSharing, setIsSharing] = useState(false);
   return (
     <>
-      <ButtonRow>
+      <ButtonRow neverStacks>
         <SecondaryButton label="Share position" onPress={() => setIsSharing(true)} />
         <PrimaryButton label="Start" icon="play" onPress={() => void startHike(route)} />
       </ButtonRow>

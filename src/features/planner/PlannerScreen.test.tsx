@@ -156,6 +156,16 @@ describe('computing', () => {
     expect(screen.getByText(/^10.m of via ferrata/)).toBeVisible();
   });
 
+  test('does not warn of a few meters of alpine terrain', async () => {
+    await openPlanner();
+    const difficulty = { alpineM: 3, viaFerrataM: 0 };
+    jest.spyOn(app.services.remoteApi, 'route').mockResolvedValue({ ...CANNED_ROUTE, difficulty });
+
+    await pressButton('Compute');
+
+    expect(screen.queryByText(/alpine terrain/)).toBeNull();
+  });
+
   test('requests a round trip when its toggle is on', async () => {
     await openPlanner();
     fireEvent.press(screen.getByRole('switch', { name: 'Round trip' }));

@@ -146,6 +146,7 @@ export function PlannerScreen(): ReactElement {
     <>
       <MapLayout
         topLeft={<IconButton icon="arrow-left" label="Back" onPress={goBack} />}
+        isTopLeftNarrow
         rail={hasMapControls ? editingButtons : []}
         bottomLeft={hasMapControls && <ScaleBar viewport={viewport} />}
         bottomRight={hasMapControls && <CreditsButton />}

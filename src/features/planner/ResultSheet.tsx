@@ -94,6 +94,7 @@ export function ResultSheet({
         <DifficultyWarning difficulty={reply.difficulty} />
         {!isCollapsed && (
           <>
+            <LatestStartText shape={profile.shape} />
             <View>
               <ElevationChart
                 profile={profile}
@@ -106,7 +107,6 @@ export function ResultSheet({
               {selectedM !== null && <SelectedPointText profile={profile} alongM={selectedM} />}
             </View>
             <SurfaceBar surface={reply.surface} />
-            <LatestStartText shape={profile.shape} />
           </>
         )}
       </Sheet>

@@ -46,7 +46,7 @@ export function SaveButtons(): ReactElement {
 
   return (
     <>
-      <ButtonRow>
+      <ButtonRow neverStacks>
         <SecondaryButton
           label="Download area"
           isDisabled={isSaving}

@@ -24,7 +24,7 @@ export function WaypointSheet({ waypoint, onClose }: WaypointSheetProps): ReactE
         variant="label"
         aria-live="polite"
       >{`Waypoint ${index + 1} of ${waypointCount}`}</AppText>
-      <AppText>Long-press the map to put it there.</AppText>
+      <AppText>Long-press the map to move it.</AppText>
       <ButtonRow>
         <SecondaryButton
           label="Up"
