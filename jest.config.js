@@ -35,7 +35,9 @@ function ignoreAllPackagesExcept(packagePrefixes) {
 
 /** @type {import('jest').Config} */
 module.exports = {
-  testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
+  testTimeout: 120_000,
   projects: [
     {
       // Code without React Native skips the slow React Native test environment.

@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import type { Feature } from 'geojson';
 
 import type { GeometryPoint, LatLon } from '@core/models/geo';
@@ -12,6 +12,13 @@ import {
   terminateProcess,
   type TestServices,
 } from './fakes/createTestServices';
+
+const ROUTES_DIRECTORY = './app';
+
+// With a cold cache, compiling the screens can take a minute. Loading them with this module keeps
+// that time out of the first test's timeout.
+const routeContext = getMockContext(ROUTES_DIRECTORY);
+routeContext.keys().forEach(routeContext);
 
 interface RenderAppOptions {
   /** The first screen, as in `/routes`. */
@@ -64,7 +71,7 @@ export async function renderApp({
   jest.useFakeTimers();
   const stores = createStores(services);
   location.backgroundTask = (fixes) => stores.session.getState().applyFixes(fixes);
-  renderRouter('./app', {
+  renderRouter(ROUTES_DIRECTORY, {
     initialUrl: url,
     wrapper: ({ children }) => (
       <AppProviders services={services} stores={stores}>
