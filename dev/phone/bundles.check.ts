@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,20 +15,40 @@ const UNSHIPPED_SOURCE = /^\/(dev|test|server|bench)\/|\.test\.tsx?$|\/node_modu
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const outputDirectory = mkdtempSync(join(tmpdir(), 'duskline-export-'));
 
-/** Returns the path of each module in the bundle, from the repository root, as in `/index.ts`. */
-function listBundledSources(platform: string): string[] {
+/** React Native ships no Hermes compiler for Linux on Arm. */
+const HERMES_DIRECTORY_NAMES: Record<string, string> = {
+  'darwin-arm64': 'osx-bin',
+  'darwin-x64': 'osx-bin',
+  'linux-x64': 'linux64-bin',
+};
+const hermesDirectoryName = HERMES_DIRECTORY_NAMES[`${process.platform}-${process.arch}`];
+
+function listOutputPaths(platform: string, extension: string): string[] {
   const directory = join(outputDirectory, '_expo/static/js', platform);
   return readdirSync(directory)
-    .filter((name) => name.endsWith('.map'))
-    .map((name) => JSON.parse(readFileSync(join(directory, name), 'utf8')))
+    .filter((name) => name.endsWith(extension))
+    .map((name) => join(directory, name));
+}
+
+/** Returns the path of each module in the bundle, from the repository root, as in `/index.ts`. */
+function listBundledSources(platform: string): string[] {
+  return listOutputPaths(platform, '.map')
+    .map((path) => JSON.parse(readFileSync(path, 'utf8')))
     .flatMap((sourceMap) => sourceMapSchema.parse(sourceMap).sources);
 }
 
+/** Throws on syntax or a regular expression that Hermes does not support. */
+function compileWithHermes(directoryName: string, bundlePath: string): void {
+  const compilerDirectory = join(REPOSITORY_DIRECTORY, 'node_modules/hermes-compiler/hermesc');
+  const args = ['-O0', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath];
+  execFileSync(join(compilerDirectory, directoryName, 'hermesc'), args);
+}
+
 before(() => {
-  const args = ['export', '--source-maps', '--output-dir', outputDirectory];
+  // Expo's own bytecode step is skipped: its optimiser and source map take longer than the check.
+  const args = ['export', '--no-bytecode', '--no-minify', '--source-maps'];
+  args.push('--output-dir', outputDirectory);
   args.push(...PLATFORMS.flatMap((platform) => ['--platform', platform]));
-  // React Native ships no Hermes compiler for Linux on Arm.
-  if (process.platform === 'linux' && process.arch !== 'x64') args.push('--no-bytecode');
   runExpoTool('expo', args, REPOSITORY_DIRECTORY);
 });
 after(() => rmSync(outputDirectory, { recursive: true }));
@@ -47,5 +68,13 @@ for (const platform of PLATFORMS) {
         [],
       );
     });
+
+    if (hermesDirectoryName !== undefined) {
+      it('compiles to Hermes bytecode', () => {
+        const [bundlePath] = listOutputPaths(platform, '.js');
+        assert.ok(bundlePath);
+        compileWithHermes(hermesDirectoryName, bundlePath);
+      });
+    }
   });
 }
