@@ -1,11 +1,11 @@
 import { extent } from 'd3-array';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Formatters } from '@core/format/formatters';
 import { measureSection, type RouteProfile } from '@core/route/profile';
-import { sampleElevations } from '@core/route/sampling';
+import { getElevationAt, sampleElevations } from '@core/route/sampling';
 
 import { AppText } from './AppText';
 import { ChartDrawing } from './ChartDrawing';
@@ -22,6 +22,7 @@ interface ElevationChartProps {
   /** Of the plot, without the axis labels. At least 56 when the chart takes touches. */
   height: number;
   formatters: Formatters;
+  /** Also shows the elevation and distance at `selectedM`. */
   hasAxisLabels?: boolean;
   /** Distances along the route: the hiker, the point reached at sunset, and the chosen point. */
   progressM?: number | null;
@@ -76,9 +77,23 @@ export function ElevationChart({
   const lowestText = formatLengthText(lowestM);
   const highestText = formatLengthText(highestM);
 
+  function describePoint(alongM: number): string {
+    const elevationText = formatLengthText(getElevationAt(profile, alongM) ?? 0);
+    return `${elevationText} at ${formatDistanceText(measureSection(profile, 0, alongM).distanceM)}`;
+  }
+
   return (
     <View>
-      {hasAxisLabels && <AppText>{highestText}</AppText>}
+      {hasAxisLabels && (
+        <View>
+          <AppText>{highestText}</AppText>
+          {selectedM !== null && (
+            <AppText variant="label" isAccent style={styles.selection}>
+              {describePoint(selectedM)}
+            </AppText>
+          )}
+        </View>
+      )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
@@ -109,3 +124,8 @@ export function ElevationChart({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // On the line of the top label, so that a selection moves nothing under the finger.
+  selection: { position: 'absolute', top: 0, right: 0 },
+});

@@ -7,7 +7,7 @@ import { OVERLAY_IMAGE_SCALE, type Overlay, type OverlayLayer } from '../map/ove
 export const POI_LAYER_ID = 'poi-pin';
 
 /** Below this zoom, points of interest are neither requested nor drawn. */
-export const POI_MIN_ZOOM = 11;
+export const POI_MIN_ZOOM = 12;
 
 const POI_LAYERS: OverlayLayer[] = [
   {

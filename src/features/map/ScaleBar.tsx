@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     paddingTop: 0,
     borderRadius: spacing.sm,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.background,
   },
   bar: { height: 8, borderColor: colors.text, borderWidth: sizes.outlineWidth, borderTopWidth: 0 },
 });

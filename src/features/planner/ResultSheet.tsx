@@ -5,12 +5,12 @@ import type { RouteReply } from '@core/api/schemas';
 import { formatDuration } from '@core/format/time';
 import { computeEstimateS } from '@core/pace/estimate';
 import type { RouteProfile } from '@core/route/profile';
-import { getElevationAt } from '@core/route/sampling';
 import { spacing } from '@core/tokens';
 import { LatestStartText } from '@features/common/LatestStartText';
 import { useFormatters } from '@features/common/useFormatters';
 import { useAppStore } from '@state/StoresContext';
 import { AppText } from '@ui/AppText';
+import { Divider } from '@ui/Divider';
 import { ElevationChart } from '@ui/ElevationChart';
 import { FigureRow } from '@ui/FigureRow';
 import { IconButton } from '@ui/IconButton';
@@ -21,24 +21,6 @@ import { SaveButtons } from './SaveButtons';
 import { SurfaceBar } from './SurfaceBar';
 
 const CHART_HEIGHT = 64;
-
-/** Shares the chart's top line with the label of the highest elevation. */
-function SelectedPointText({
-  profile,
-  alongM,
-}: {
-  profile: RouteProfile;
-  alongM: number;
-}): ReactElement | null {
-  const { formatDistanceText, formatLengthText } = useFormatters();
-  const elevationM = getElevationAt(profile, alongM);
-  if (elevationM === null) return null;
-  return (
-    <AppText variant="label" isAccent style={styles.selectedPoint}>
-      {`${formatLengthText(elevationM)} · ${formatDistanceText(alongM)}`}
-    </AppText>
-  );
-}
 
 interface ResultSheetProps {
   reply: RouteReply;
@@ -95,17 +77,15 @@ export function ResultSheet({
         {!isCollapsed && (
           <>
             <LatestStartText shape={profile.shape} />
-            <View>
-              <ElevationChart
-                profile={profile}
-                height={CHART_HEIGHT}
-                formatters={formatters}
-                hasAxisLabels
-                selectedM={selectedM}
-                onSelect={onSelect}
-              />
-              {selectedM !== null && <SelectedPointText profile={profile} alongM={selectedM} />}
-            </View>
+            <Divider />
+            <ElevationChart
+              profile={profile}
+              height={CHART_HEIGHT}
+              formatters={formatters}
+              hasAxisLabels
+              selectedM={selectedM}
+              onSelect={onSelect}
+            />
             <SurfaceBar surface={reply.surface} />
           </>
         )}
@@ -124,6 +104,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  selectedPoint: { position: 'absolute', top: 0, right: 0 },
   header: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
 });

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { formatDuration } from '@core/format/time';
 import { describeTrackPeriod, getDurationS } from '@core/library/trackPeriod';
 import type { Route } from '@core/models/route';
 import type { SessionRecord } from '@core/models/session';
-import { getRouteProfile, measureSection } from '@core/route/profile';
-import { getElevationAt } from '@core/route/sampling';
+import { getRouteProfile } from '@core/route/profile';
 import { spacing } from '@core/tokens';
 import { useFormatters } from '@features/common/useFormatters';
 import { useServices } from '@services/ServicesContext';
@@ -31,12 +30,6 @@ export function TrackDetails({ route, session }: TrackDetailsProps): ReactElemen
   const profile = getRouteProfile(route);
   const ascent = route.ascentM === null ? UNKNOWN_QUANTITY : formatters.formatLength(route.ascentM);
 
-  function describePoint(alongM: number): string {
-    const elevation = formatters.formatLengthText(getElevationAt(profile, alongM) ?? 0);
-    const distance = formatters.formatDistanceText(measureSection(profile, 0, alongM).distanceM);
-    return `${elevation} at ${distance}`;
-  }
-
   return (
     <ScrollView contentContainerStyle={styles.content} indicatorStyle="white">
       <TrackMap route={route} selectedM={selectedM} />
@@ -57,21 +50,14 @@ export function TrackDetails({ route, session }: TrackDetailsProps): ReactElemen
         <Notice isNeutral icon="information-outline" text="No elevation was recorded." />
       )}
       {profile.elevation !== null && profile.lengthM > 0 && (
-        <View>
-          <ElevationChart
-            profile={profile}
-            height={CHART_HEIGHT}
-            formatters={formatters}
-            hasAxisLabels
-            selectedM={selectedM}
-            onSelect={setSelectedM}
-          />
-          {selectedM !== null && (
-            <AppText variant="label" isAccent style={styles.selection}>
-              {describePoint(selectedM)}
-            </AppText>
-          )}
-        </View>
+        <ElevationChart
+          profile={profile}
+          height={CHART_HEIGHT}
+          formatters={formatters}
+          hasAxisLabels
+          selectedM={selectedM}
+          onSelect={setSelectedM}
+        />
       )}
       {route.segmentStartIndices.length > 1 && (
         <Notice
@@ -86,6 +72,4 @@ export function TrackDetails({ route, session }: TrackDetailsProps): ReactElemen
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
-  // On the line of the chart's top label, so that a selection moves nothing under the finger.
-  selection: { position: 'absolute', top: 0, right: 0 },
 });

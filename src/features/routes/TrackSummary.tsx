@@ -43,11 +43,7 @@ export function TrackSummary({ summary, session }: TrackSummaryProps): ReactElem
         <SecondaryButton label="Continue hike" icon="hiking" onPress={() => void continueHike()} />
       )}
       <ButtonRow>
-        <SecondaryButton
-          label="Delete"
-          icon="trash-can-outline"
-          onPress={() => setSheet('delete')}
-        />
+        <SecondaryButton label="Delete" onPress={() => setSheet('delete')} />
         {route !== 'unreadable' && (
           <PrimaryButton
             label="Export"

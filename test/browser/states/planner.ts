@@ -49,7 +49,7 @@ export const states: PreviewStates = {
     await openPlanner(preview, SAMPLE_WAYPOINTS);
     await preview.press('Compute');
     await preview.app.getByRole('slider').click();
-    await preview.waitForText(/m · /);
+    await preview.waitForText(/m at /);
   },
   async offline(preview) {
     await openPlanner(preview, SAMPLE_WAYPOINTS);
