@@ -77,6 +77,15 @@ describe('with a fetched point of interest', () => {
     expect(screen.queryByText(/^Needs connection/)).toBeNull();
   });
 
+  test('requests the pins again on return to an area that the cache has evicted', async () => {
+    await showViewport(getViewport(5000));
+    await act(async () => app.stores.poi.setState({ pois: [] }));
+
+    await showViewport(getViewport(1000));
+
+    expect(findPin()).toBeDefined();
+  });
+
   test('keeps the pins in the mode empty', async () => {
     app.services.backend.mode = 'empty';
 

@@ -35,6 +35,8 @@ export function usePoiRequest(viewport: MapViewport | null): PoiRequest {
     },
     enabled: isNeeded && isOnline && isForeground,
     staleTime: STALE_TIME_MS,
+    // The bounded cache can evict this reply's entries, so a return to the bbox requests them again.
+    gcTime: 0,
   });
 
   if (!isNeeded || isSuccess) return { error: null, isUpToDate: isSuccess && isOnline };
