@@ -1,5 +1,12 @@
+import { readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
+
+import { createTestServices } from '@test/fakes/createTestServices';
+import { launchStores } from '@test/hikes/launchStores';
 import { SimulatedPhone } from '@test/hikes/SimulatedPhone';
 import { createStraightShape } from '@test/hikes/syntheticRoutes';
+import { mutateText } from '@test/routes/mutations';
 
 /** Makes the first call for each path or key reject. */
 function failFirstReads<Result>(read: (name: string, byteOffset?: number) => Promise<Result>) {
@@ -29,4 +36,25 @@ test('restores all stored data when each read fails once', async () => {
   expect(planner.getState().draft.waypoints).toHaveLength(1);
   expect(routes.getState().summaries).toHaveLength(1);
   expect(phone.state.status?.route).toBeTruthy();
+});
+
+test.each<['files' | 'storage', string, string]>([
+  ['storage', 'settings', 'settings-v1.json'],
+  ['storage', 'map', 'map-v1.json'],
+  ['storage', 'planner-draft', 'planner-draft-v1.json'],
+  ['files', 'planner/result.json', 'planner-result-v1.json'],
+  ['files', 'poi/cache.json', 'poi-cache-v1.json'],
+])('loads any corruption of %s %s and leaves it unchanged', async (disk, key, fixtureName) => {
+  const readFixture = (name: string) => readFileSync(`test/fixtures/${name}`, 'utf8');
+  const property = fc.asyncProperty(mutateText(readFixture(fixtureName)), async (text) => {
+    const services = createTestServices();
+    services.storage.entries.set('planner-draft', readFixture('planner-draft-v1.json'));
+    services[disk].entries.set(key, text);
+
+    const { planner, poi } = await launchStores(services);
+    await Promise.all([planner.getState().loadResult(), poi.getState().loadCache()]);
+
+    expect(services[disk].entries.get(key)).toBe(text);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 50 });
 });

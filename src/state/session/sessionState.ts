@@ -17,7 +17,6 @@ export interface UnsavedHike {
 
 /** No action rejects. Each waits for `load`, and failures are reported through `messages`. */
 export interface SessionState {
-  isLoaded: boolean;
   /** The running session. */
   session: Session | null;
   /** `null` exactly when `session` is. */

@@ -193,7 +193,6 @@ export function createSessionStore(
   }
 
   const store: SessionStore = createStore<SessionState>()(() => ({
-    isLoaded: false,
     session: null,
     status: null,
     huts: [],
@@ -202,7 +201,6 @@ export function createSessionStore(
     continuableSessionId: null,
     async load() {
       await restoreSessions().catch(() => showMessage(MESSAGES.loadFailed));
-      store.setState({ isLoaded: true });
       releaseQueue();
     },
     startSession: (route) =>
