@@ -1,5 +1,3 @@
-import { afterEach, describe, expect, it } from '@jest/globals';
-
 import createAppConfig from '../app.config';
 
 function setEnvironment(nodeEnv: 'development' | 'production' | 'test', serverUrl?: string): void {

@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import type { ConfigPlugin, ExportedConfig } from 'expo/config-plugins';
 
 import withoutBackgroundFetch from './withoutBackgroundFetch';

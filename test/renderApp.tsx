@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import { act, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import type { Feature } from 'geojson';
 

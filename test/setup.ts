@@ -1,6 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { afterEach, beforeEach, jest } from '@jest/globals';
 import { format, TextDecoder } from 'node:util';
 
 // Where Buffer exists, @exodus/bytes assumes Node's TextDecoder and not Expo's UTF-8-only one.

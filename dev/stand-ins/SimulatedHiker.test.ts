@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { computeDestination, computeDistanceM } from '@core/geo/distance';
 import type { GeometryPoint } from '@core/models/geo';
 import type { TrackPoint } from '@core/models/session';

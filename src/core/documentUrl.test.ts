@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { redirectSystemPath } from '../../app/+native-intent';
 
 describe('redirectSystemPath', () => {

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 
 import { listHuts, mergeAreaFeatures } from '@core/offline/areaFeatures';

@@ -33,30 +33,30 @@ function replyOnceWith(status: number, body: unknown): void {
   jest.spyOn(backend, 'handleRequest').mockReturnValueOnce({ status, body, delayMs: 0 });
 }
 
-test('posts the waypoints and returns the route', async () => {
+it('posts the waypoints and returns the route', async () => {
   await expect(remoteApi.route(ROUTE_REQUEST)).resolves.toEqual(CANNED_ROUTE);
   expect(backend.requests).toEqual([{ path: '/route', query: {}, body: ROUTE_REQUEST }]);
 });
 
-test('sends a search query with reserved characters unchanged', async () => {
+it('sends a search query with reserved characters unchanged', async () => {
   await remoteApi.search('Hütte & Süd #1', POSITION);
 
   expect(backend.requests[0]?.query).toEqual({ q: 'Hütte & Süd #1', lat: '46.5', lon: '8.5' });
 });
 
-test('omits the position from a search without one', async () => {
+it('omits the position from a search without one', async () => {
   await remoteApi.search('hut', null);
 
   expect(backend.requests[0]?.query).toEqual({ q: 'hut' });
 });
 
-test('requests imagery within 50 m', async () => {
+it('requests imagery within 50 m', async () => {
   await remoteApi.imagery(POSITION);
 
   expect(backend.requests[0]?.query).toEqual({ lat: '46.5', lon: '8.5', radius: '50' });
 });
 
-test.each(['/photos/1.jpg', '//example.org/1.jpg', 'https://example.org/1.jpg'])(
+it.each(['/photos/1.jpg', '//example.org/1.jpg', 'https://example.org/1.jpg'])(
   'resolves the image path %s against serverUrl',
   async (url) => {
     replyOnceWith(200, [{ id: '1', url, ...POSITION, takenAt: null, credit: null }]);
@@ -67,7 +67,7 @@ test.each(['/photos/1.jpg', '//example.org/1.jpg', 'https://example.org/1.jpg'])
   },
 );
 
-test('resolves the thumbnail path of a point of interest against serverUrl', async () => {
+it('resolves the thumbnail path of a point of interest against serverUrl', async () => {
   replyOnceWith(200, [{ ...CANNED_POIS[0], imageUrl: '/images/1.jpg' }]);
 
   const [poi] = await remoteApi.poi([-180, -90, 180, 90]);
@@ -75,20 +75,20 @@ test('resolves the thumbnail path of a point of interest against serverUrl', asy
   expect(poi?.imageUrl).toBe(`${serverUrl}/images/1.jpg`);
 });
 
-test('returns the manifest and the area features', async () => {
+it('returns the manifest and the area features', async () => {
   const { regions } = await remoteApi.getManifest();
   const { features } = await remoteApi.getAreaFeatures(regions[0]!.bbox);
 
   expect(features.map((feature) => feature.properties.kind)).toContain('hut');
 });
 
-test('returns an empty list for an empty reply', async () => {
+it('returns an empty list for an empty reply', async () => {
   backend.mode = 'empty';
 
   await expect(remoteApi.imagery(POSITION)).resolves.toEqual([]);
 });
 
-test("rejects a 4xx reply with the server's message, without a retry", async () => {
+it("rejects a 4xx reply with the server's message, without a retry", async () => {
   backend.mode = 'refusing';
 
   const error = await remoteApi.route(ROUTE_REQUEST).catch((cause: unknown) => cause);
@@ -98,7 +98,7 @@ test("rejects a 4xx reply with the server's message, without a retry", async () 
   expect(backend.requests).toHaveLength(1);
 });
 
-test.each([
+it.each([
   ['a 429 reply', 429, { message: 'Too many requests.' }],
   ['a 500 reply', 500, { message: 'Error.' }],
   ['a 4xx reply without a message', 403, '<html>Forbidden</html>'],
@@ -108,21 +108,21 @@ test.each([
   await expect(remoteApi.route(ROUTE_REQUEST)).resolves.toEqual(CANNED_ROUTE);
 });
 
-test('reports an outage after two failed attempts', async () => {
+it('reports an outage after two failed attempts', async () => {
   backend.mode = 'failing';
 
   await expect(remoteApi.search('hut', null)).rejects.toThrow(ServerUnavailableError);
   expect(backend.requests).toHaveLength(2);
 });
 
-test('reports an outage when the HTTP server replies after the timeout', async () => {
+it('reports an outage when the HTTP server replies after the timeout', async () => {
   backend.mode = 'slow';
   const client = createRemoteApi(serverUrl, { timeoutMs: 50, retryDelayMs: 0 });
 
   await expect(client.search('hut', null)).rejects.toThrow(ServerUnavailableError);
 });
 
-test('gives each of two attempts 10 s by default', async () => {
+it('gives each of two attempts 10 s by default', async () => {
   jest.useFakeTimers();
   const slowBackend = Object.assign(createStandInBackend(), { mode: 'slow' as const });
   const adapter = createStandInAdapter(slowBackend, () => true);
@@ -139,19 +139,19 @@ test('gives each of two attempts 10 s by default', async () => {
   expect(onRejected).toHaveBeenCalledWith(expect.any(ServerUnavailableError));
 });
 
-test('reports an outage for a reply that is not JSON', async () => {
+it('reports an outage for a reply that is not JSON', async () => {
   backend.mode = 'malformed';
 
   await expect(remoteApi.search('hut', null)).rejects.toThrow(ServerUnavailableError);
 });
 
-test('reports an outage for a reply that does not match its schema', async () => {
+it('reports an outage for a reply that does not match its schema', async () => {
   replyOnceWith(200, [{ ...CANNED_PLACES[0], lat: 123 }]);
 
   await expect(remoteApi.search('hut', null)).rejects.toThrow(ServerUnavailableError);
 });
 
-test('sends no request for an aborted signal', async () => {
+it('sends no request for an aborted signal', async () => {
   await expect(remoteApi.search('hut', null, AbortSignal.abort())).rejects.toThrow();
   expect(backend.requests).toHaveLength(0);
 });
@@ -170,7 +170,7 @@ test.each<[string, object, () => Promise<unknown>]>([
   await expect(sendRequest()).resolves.toMatchObject([{ id: 'Q1' }]);
 });
 
-test('gives the features of an area 60 s for each attempt', async () => {
+it('gives the features of an area 60 s for each attempt', async () => {
   const adapter = jest.fn(createStandInAdapter(backend, () => true));
 
   await createRemoteApi(serverUrl, { adapter }).getAreaFeatures([8, 46, 9, 47]);

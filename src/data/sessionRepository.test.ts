@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 
 import { DEFAULT_SETTINGS } from '@core/models/settings';

@@ -12,7 +12,7 @@ function createStorage(key: string, text: string) {
   return storage;
 }
 
-test('opens version 1 settings', async () => {
+it('opens version 1 settings', async () => {
   const storage = createStorage('settings', readFileSync('test/fixtures/settings-v1.json', 'utf8'));
 
   const { value } = await createSettingsRepository(storage).load();
@@ -20,7 +20,7 @@ test('opens version 1 settings', async () => {
   expect(value).toMatchObject({ units: 'imperial', baseSpeedKmh: 3.5, sunsetMarginMin: 90 });
 });
 
-test('opens version 1 map preferences', async () => {
+it('opens version 1 map preferences', async () => {
   const storage = createStorage('map', readFileSync('test/fixtures/map-v1.json', 'utf8'));
 
   const { value } = await createMapPreferencesRepository(storage).load();
@@ -28,7 +28,7 @@ test('opens version 1 map preferences', async () => {
   expect(value).toMatchObject({ styleName: 'satellite', lastCamera: { zoom: 13.2 } });
 });
 
-test.each(['', '{"version":1', 'null', '{"version":2,"data":{}}', '{"version":1,"data":{}}'])(
+it.each(['', '{"version":1', 'null', '{"version":2,"data":{}}', '{"version":1,"data":{}}'])(
   'reports the stored text %j as unreadable',
   async (text) => {
     const repository = createSettingsRepository(createStorage('settings', text));
@@ -37,7 +37,7 @@ test.each(['', '{"version":1', 'null', '{"version":2,"data":{}}', '{"version":1,
   },
 );
 
-test('keeps a copy of unreadable text when it saves over it', async () => {
+it('keeps a copy of unreadable text when it saves over it', async () => {
   const storage = createStorage('settings', '{"version":2}');
   const repository = createSettingsRepository(storage);
   await repository.load();
@@ -47,7 +47,7 @@ test('keeps a copy of unreadable text when it saves over it', async () => {
   expect(await storage.getItem('unreadable/settings')).toBe('{"version":2}');
 });
 
-test('does not save over text that it can neither read nor copy', async () => {
+it('does not save over text that it can neither read nor copy', async () => {
   const storage = createStorage('settings', 'stored text');
   jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('I/O error'));
   const repository = createSettingsRepository(storage);

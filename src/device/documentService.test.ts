@@ -1,4 +1,3 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 

@@ -1,5 +1,3 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
-
 import { disk, resetDisk } from '@test/fakes/fakeExpoFileSystem';
 
 import { createFileStorage } from './fileStorage';

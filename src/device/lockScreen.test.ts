@@ -1,4 +1,3 @@
-import { describe, expect, it, jest } from '@jest/globals';
 import { readFileSync } from 'node:fs';
 
 import { createLockScreen } from './lockScreen';

@@ -1,4 +1,3 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 

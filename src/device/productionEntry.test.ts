@@ -1,4 +1,3 @@
-import { describe, expect, it, jest } from '@jest/globals';
 import type { TaskManagerTaskExecutor } from 'expo-task-manager';
 
 import type { Stores } from '@state/createStores';

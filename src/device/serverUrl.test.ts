@@ -1,5 +1,3 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
-
 import { getServerUrl } from './serverUrl';
 
 const mockConfig: { hostUri?: string } = {};

@@ -1,4 +1,3 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 

@@ -1,5 +1,3 @@
-import { beforeEach, describe, expect, it } from '@jest/globals';
-
 import { flushPromises } from '@test/hikes/launchStores';
 import { SimulatedPhone } from '@test/hikes/SimulatedPhone';
 import { createStraightShape } from '@test/hikes/syntheticRoutes';

@@ -18,7 +18,7 @@ function failFirstReads<Result>(read: (name: string, byteOffset?: number) => Pro
   };
 }
 
-test('restores all stored data when each read fails once', async () => {
+it('restores all stored data when each read fails once', async () => {
   const phone = await SimulatedPhone.startHike(createStraightShape(4000, 0));
   await phone.stores.settings.getState().updateSettings({ sunsetMarginMin: 120 });
   phone.stores.planner.getState().addWaypoint({ lat: 46.5, lon: 8.5 });

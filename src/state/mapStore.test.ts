@@ -66,7 +66,7 @@ describe('during a hike', () => {
   });
 });
 
-test('restores a camera that was panned across the antimeridian', async () => {
+it('restores a camera that was panned across the antimeridian', async () => {
   const services = createTestServices();
   const { map } = await launchStores(services);
   map.getState().setViewport({ bbox: [180, -17, 182, -16], zoom: 9 });

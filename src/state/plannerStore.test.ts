@@ -41,7 +41,7 @@ beforeEach(() => {
   services = createTestServices();
 });
 
-test('reads a version 1 draft and its version 1 result', async () => {
+it('reads a version 1 draft and its version 1 result', async () => {
   await services.storage.setItem(DRAFT_KEY, JSON.stringify(draftVersion1));
   await services.files.writeText(RESULT_PATH, JSON.stringify(resultVersion1));
   const { getPlanner } = await launch();
@@ -51,7 +51,7 @@ test('reads a version 1 draft and its version 1 result', async () => {
   expect(getPlanner()).toMatchObject({ draft: draftVersion1.data, result: resultVersion1.data });
 });
 
-test('reads no geometry at start-up', async () => {
+it('reads no geometry at start-up', async () => {
   await launchWithComputedPlan();
 
   await launch();
@@ -59,7 +59,7 @@ test('reads no geometry at start-up', async () => {
   expect(services.files.readPaths).not.toContain(RESULT_PATH);
 });
 
-test('reports an unreadable draft and keeps a copy of it', async () => {
+it('reports an unreadable draft and keeps a copy of it', async () => {
   await services.storage.setItem(DRAFT_KEY, '{"version":');
   const { getMessages } = await launchWithComputedPlan();
 
@@ -67,13 +67,13 @@ test('reports an unreadable draft and keeps a copy of it', async () => {
   expect(await services.storage.getItem(`unreadable/${DRAFT_KEY}`)).toBe('{"version":');
 });
 
-test('sends no waypoint labels to the server', async () => {
+it('sends no waypoint labels to the server', async () => {
   await launchWithComputedPlan();
 
   expect(JSON.stringify(services.backend.requests)).not.toContain(START.label);
 });
 
-test('discards the reply to a request that an edit has overtaken', async () => {
+it('discards the reply to a request that an edit has overtaken', async () => {
   const { getPlanner } = await launch();
   getPlanner().addWaypoint(START);
   getPlanner().addWaypoint(END);
@@ -85,14 +85,14 @@ test('discards the reply to a request that an edit has overtaken', async () => {
   expect(getPlanner()).toMatchObject({ result: null, computation: { status: 'idle' } });
 });
 
-test('rejects saving a result that is out of date', async () => {
+it('rejects saving a result that is out of date', async () => {
   const { getPlanner } = await launchWithComputedPlan();
   getPlanner().moveWaypoint(0, 1);
 
   await expect(getPlanner().saveRoute('Hike')).rejects.toThrow('matches the draft');
 });
 
-test('keeps the draft and the result when saving fails', async () => {
+it('keeps the draft and the result when saving fails', async () => {
   const { getPlanner } = await launchWithComputedPlan();
   setDiskFull(services, true);
 
@@ -102,7 +102,7 @@ test('keeps the draft and the result when saving fails', async () => {
   expect(getPlanner().result?.reply).toEqual(CANNED_ROUTE);
 });
 
-test('reports a draft that cannot be stored', async () => {
+it('reports a draft that cannot be stored', async () => {
   const { getMessages, getPlanner } = await launch();
   setDiskFull(services, true);
 
@@ -112,13 +112,13 @@ test('reports a draft that cannot be stored', async () => {
   expect(getMessages().queue).toEqual([expect.stringContaining('could not be stored')]);
 });
 
-test('restores no draft after the plan was saved', async () => {
+it('restores no draft after the plan was saved', async () => {
   await (await launchWithComputedPlan()).getPlanner().saveRoute('Hike');
 
   expect((await launch()).getPlanner().draft).toEqual(EMPTY_DRAFT);
 });
 
-test('starts a new plan after a saved one is closed', async () => {
+it('starts a new plan after a saved one is closed', async () => {
   const { getPlanner } = await launchWithComputedPlan();
   await getPlanner().saveRoute('Hike');
 
@@ -127,7 +127,7 @@ test('starts a new plan after a saved one is closed', async () => {
   expect(getPlanner().draft).toEqual(EMPTY_DRAFT);
 });
 
-test('opens a saved plan with its result, without a request', async () => {
+it('opens a saved plan with its result, without a request', async () => {
   const { id } = await (await launchWithComputedPlan()).getPlanner().saveRoute('Hike');
   const { getPlanner } = await launch();
 
@@ -137,7 +137,7 @@ test('opens a saved plan with its result, without a request', async () => {
   expect(services.backend.requests).toHaveLength(1);
 });
 
-test('saves a new route when the edited one has been deleted', async () => {
+it('saves a new route when the edited one has been deleted', async () => {
   const { getPlanner, getRoutes } = await launchWithComputedPlan();
   const { id } = await getPlanner().saveRoute('Hike');
   await getRoutes().deleteRoute(id);
@@ -147,7 +147,7 @@ test('saves a new route when the edited one has been deleted', async () => {
   expect(getRoutes().summaries).toMatchObject([{ name: 'Hike again' }]);
 });
 
-test('saves one route when Save is pressed twice', async () => {
+it('saves one route when Save is pressed twice', async () => {
   const { getPlanner, getRoutes } = await launchWithComputedPlan();
 
   await Promise.all([getPlanner().saveRoute('Hike'), getPlanner().saveRoute('Hike')]);
@@ -155,7 +155,7 @@ test('saves one route when Save is pressed twice', async () => {
   expect(getRoutes().summaries).toHaveLength(1);
 });
 
-test('does not open a saved plan that loads after the planner has closed', async () => {
+it('does not open a saved plan that loads after the planner has closed', async () => {
   const { id } = await (await launchWithComputedPlan()).getPlanner().saveRoute('Hike');
   const { getPlanner } = await launch();
 

@@ -18,7 +18,7 @@ beforeEach(async () => {
   await services.files.writeText(POI_CACHE_PATH, JSON.stringify(cacheVersion1));
 });
 
-test('reads a version 1 cache', async () => {
+it('reads a version 1 cache', async () => {
   const { poi } = createStore();
 
   await poi.getState().loadCache();
@@ -26,7 +26,7 @@ test('reads a version 1 cache', async () => {
   expect(poi.getState().pois).toEqual(cacheVersion1.data);
 });
 
-test('keeps stored entries when a reply arrives before the cache is read', async () => {
+it('keeps stored entries when a reply arrives before the cache is read', async () => {
   await createStore()
     .poi.getState()
     .addPois([{ ...CANNED_POIS[0]!, id: 'new' }]);
@@ -37,7 +37,7 @@ test('keeps stored entries when a reply arrives before the cache is read', async
   expect(poi.getState().pois.map(({ id }) => id)).toEqual(['new', 'Q1']);
 });
 
-test('keeps a copy of a cache whose read failed', async () => {
+it('keeps a copy of a cache whose read failed', async () => {
   jest.spyOn(services.files, 'readText').mockRejectedValueOnce(new Error('I/O error'));
 
   await createStore().poi.getState().addPois(CANNED_POIS);
@@ -47,7 +47,7 @@ test('keeps a copy of a cache whose read failed', async () => {
   );
 });
 
-test('reports an unreadable cache and keeps a copy of it', async () => {
+it('reports an unreadable cache and keeps a copy of it', async () => {
   await services.files.writeText(POI_CACHE_PATH, '{"version":2}');
   const { messages, poi } = createStore();
 

@@ -1,5 +1,3 @@
-import { beforeEach, describe, expect, it } from '@jest/globals';
-
 import type { TrackPoint } from '@core/models/session';
 import {
   createTestServices,

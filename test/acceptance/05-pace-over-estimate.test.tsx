@@ -5,7 +5,7 @@ import { createStraightShape } from '../hikes/syntheticRoutes';
 
 const FLAT_9_KM = createStraightShape(9000);
 
-test('acceptance check 5: 15 minutes at 3 km/h on a flat 9 km route give an ETA 3 h after the start', async () => {
+it('acceptance check 5: 15 minutes at 3 km/h on a flat 9 km route give an ETA 3 h after the start', async () => {
   const app = await startHike(FLAT_9_KM);
 
   await app.walk(3, 15 * 60);
@@ -14,7 +14,7 @@ test('acceptance check 5: 15 minutes at 3 km/h on a flat 9 km route give an ETA 
   expect(Math.abs(15 + readMinutesToArrival(app) - 180)).toBeLessThanOrEqual(3);
 });
 
-test('shows the base-speed estimate until 10 minutes of moving time exist', async () => {
+it('shows the base-speed estimate until 10 minutes of moving time exist', async () => {
   const app = await startHike(FLAT_9_KM);
 
   await app.walk(3, 8 * 60);

@@ -9,7 +9,7 @@ async function startAndWalk() {
   return app;
 }
 
-test('acceptance check 6: standing for 3 minutes pauses the session, and moving on recalculates the ETA', async () => {
+it('acceptance check 6: standing for 3 minutes pauses the session, and moving on recalculates the ETA', async () => {
   const app = await startAndWalk();
   const minutesBeforeStop = readMinutesToArrival(app);
 
@@ -22,7 +22,7 @@ test('acceptance check 6: standing for 3 minutes pauses the session, and moving 
   expect(Math.abs(readMinutesToArrival(app) - (minutesBeforeStop - 2))).toBeLessThanOrEqual(3);
 });
 
-test('freezes the ETA during a stop', async () => {
+it('freezes the ETA during a stop', async () => {
   const app = await startAndWalk();
   await app.stand(3 * 60);
   const frozenLabel = readLabel(/^Arrival.* · stopped/);

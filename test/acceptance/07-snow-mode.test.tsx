@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { chooseSnow, readMinutesToArrival, startHike } from '../hikes/hikeScreen';
 import { createStraightShape } from '../hikes/syntheticRoutes';
 
-test('acceptance check 7: deep snow doubles the remaining duration', async () => {
+it('acceptance check 7: deep snow doubles the remaining duration', async () => {
   const app = await startHike(createStraightShape(9000));
   await app.walk(4, 15 * 60);
   const minutesWithoutSnow = readMinutesToArrival(app);
@@ -14,7 +14,7 @@ test('acceptance check 7: deep snow doubles the remaining duration', async () =>
   expect(screen.getByRole('button', { name: 'Snow mode: Deep' })).toBeOnTheScreen();
 });
 
-test.each([
+it.each([
   ['Packed', 150],
   ['Fresh', 180],
 ])('%s snow turns an estimate of 120 minutes into %i', async (label, expectedMinutes) => {

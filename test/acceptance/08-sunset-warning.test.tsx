@@ -6,7 +6,7 @@ import { createStraightShape } from '../hikes/syntheticRoutes';
 const TWO_HOUR_ROUTE = createStraightShape(8000);
 const BANNER = { name: /^Sunset warning/ };
 
-test('acceptance check 8: an ETA 30 minutes before sunset shows the banner and sends one notification', async () => {
+it('acceptance check 8: an ETA 30 minutes before sunset shows the banner and sends one notification', async () => {
   const services = createServicesBeforeSunset(150);
   const app = await startHike(TWO_HOUR_ROUTE, { services });
 
@@ -18,13 +18,13 @@ test('acceptance check 8: an ETA 30 minutes before sunset shows the banner and s
   expect(services.outputs.getAll('notification')).toMatchObject([{ id: 'sunset' }]);
 });
 
-test('shows no banner for an ETA earlier than the margin', async () => {
+it('shows no banner for an ETA earlier than the margin', async () => {
   await startHike(TWO_HOUR_ROUTE, { services: createServicesBeforeSunset(200) });
 
   expect(screen.queryByRole('button', BANNER)).toBeNull();
 });
 
-test('shows the banner during a long break without fixes', async () => {
+it('shows the banner during a long break without fixes', async () => {
   const app = await startHike(TWO_HOUR_ROUTE, { services: createServicesBeforeSunset(185) });
 
   await app.advanceTime(6 * 60_000);

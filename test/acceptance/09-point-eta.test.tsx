@@ -10,7 +10,7 @@ const SHAPE = createShape([
   [0, 6000, 1500],
 ]);
 
-test('acceptance check 9: a point 2 km ahead shows its distance, ascent and time at the current pace', async () => {
+it('acceptance check 9: a point 2 km ahead shows its distance, ascent and time at the current pace', async () => {
   const app = await startHike(SHAPE);
   await app.walk(3, 20 * 60);
 
@@ -24,7 +24,7 @@ test('acceptance check 9: a point 2 km ahead shows its distance, ascent and time
   expect(screen.getByText('at your pace')).toBeOnTheScreen();
 });
 
-test('marks a point behind the hiker as already passed', async () => {
+it('marks a point behind the hiker as already passed', async () => {
   const app = await startHike(SHAPE, { alongM: 2000 });
 
   await pressRouteAt(app, SHAPE, 500);
@@ -32,7 +32,7 @@ test('marks a point behind the hiker as already passed', async () => {
   expect(screen.getByText('already passed')).toBeOnTheScreen();
 });
 
-test('uses the estimate before Start', async () => {
+it('uses the estimate before Start', async () => {
   const app = await openRoute(SHAPE);
 
   await pressRouteAt(app, SHAPE, 3000);

@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createTestServices } from '../fakes/createTestServices';

@@ -5,7 +5,7 @@ import { renderApp } from '@test/renderApp';
 
 const RETRY_MS = 1000;
 
-test('acceptance check 12: the trail preview shows "Needs connection" in airplane mode', async () => {
+it('acceptance check 12: the trail preview shows "Needs connection" in airplane mode', async () => {
   const app = await renderApp();
   await act(async () => {
     const plan = buildSamplePlan(app.services.system.createId);

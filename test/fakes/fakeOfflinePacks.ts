@@ -1,13 +1,6 @@
 import type { PackStatus } from '@core/offline/area';
+import { EMPTY_PACK_STATUS } from '@dev/stand-ins/emptyPackStatus';
 import type { OfflinePackService, PackListener, PackRequest } from '@services/offlinePacks';
-
-const EMPTY_STATUS: PackStatus = {
-  isComplete: false,
-  hasSkippedResources: false,
-  progress: 0,
-  bytes: 0,
-  tileBytes: 0,
-};
 
 export const COMPLETE_PACK_STATUS: PackStatus = {
   isComplete: true,
@@ -48,7 +41,7 @@ export function createFakeOfflinePacks(): FakeOfflinePacks {
     getStatus: async (areaId) => packs.get(areaId)?.status ?? null,
     async startDownload(request, listener) {
       const areaId = request.area.id;
-      packs.set(areaId, { request, status: EMPTY_STATUS, ...packs.get(areaId), listener });
+      packs.set(areaId, { request, status: EMPTY_PACK_STATUS, ...packs.get(areaId), listener });
       if (fake.completesImmediately) fake.reportStatus(areaId, COMPLETE_PACK_STATUS);
     },
     async stopDownload(areaId) {

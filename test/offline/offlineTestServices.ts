@@ -1,5 +1,3 @@
-import { jest } from '@jest/globals';
-
 import type { Manifest } from '@core/api/manifest';
 import { createMessagesStore, type MessagesStore } from '@state/messagesStore';
 import { createOfflineStore, type OfflineStore } from '@state/offline/offlineStore';

@@ -3,6 +3,7 @@ import { sum } from 'd3-array';
 import { createStore, del, delMany, get, keys, set, values } from 'idb-keyval';
 
 import type { PackStatus } from '@core/offline/area';
+import { EMPTY_PACK_STATUS } from '@dev/stand-ins/emptyPackStatus';
 import type { OfflinePackService, PackListener, PackRequest } from '@services/offlinePacks';
 import type { ObservableFlag } from '@services/system';
 
@@ -21,14 +22,6 @@ export interface BrowserOfflinePacks extends OfflinePackService {
   /** Serves a map request from the packs, or else from the network. Rejects when both fail. */
   loadResource(url: string, signal?: AbortSignal): Promise<ArrayBuffer>;
 }
-
-const EMPTY_STATUS: PackStatus = {
-  isComplete: false,
-  hasSkippedResources: false,
-  progress: 0,
-  bytes: 0,
-  tileBytes: 0,
-};
 
 /** Stores packs in IndexedDB. It has no ambient cache, so only a pack makes a map draw offline. */
 export function createBrowserOfflinePacks(system: {
@@ -70,7 +63,7 @@ export function createBrowserOfflinePacks(system: {
     const { tileUrls, styleResourceUrls } = await loadPackUrls(request, signal);
     const urls = [...styleResourceUrls, ...tileUrls];
     const tileUrlSet = new Set(tileUrls);
-    const status = { ...EMPTY_STATUS };
+    const status = { ...EMPTY_PACK_STATUS };
     for (let start = 0; start < urls.length; start += BATCH_SIZE) {
       const batch = urls.slice(start, start + BATCH_SIZE);
       await Promise.all(
@@ -107,7 +100,7 @@ export function createBrowserOfflinePacks(system: {
       const areaId = request.area.id;
       await stopDownload(areaId);
       if ((await get(areaId, packTable)) === undefined) {
-        await set(areaId, { request, urls: [], status: EMPTY_STATUS }, packTable);
+        await set(areaId, { request, urls: [], status: EMPTY_PACK_STATUS }, packTable);
       }
       const controller = new AbortController();
       // As on a phone, an error is not reported: the download stops making progress.

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import type { Place } from '@core/models/place';
 import type { RouteShape } from '@core/models/route';
 import { DEFAULT_SETTINGS } from '@core/models/settings';

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { SimulatedSession } from '@test/hikes/SimulatedSession';
 import {
   createLoopShape,

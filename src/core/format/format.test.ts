@@ -3,7 +3,7 @@ import { formatClockParts, formatDayOffset, formatDuration } from './time';
 
 const removeNoBreakSpaces = (text: string) => text.replaceAll('\u00A0', ' ');
 
-test.each([
+it.each([
   [484, 'metric', '480 m'],
   [996, 'metric', '1.0 km'],
   [123_456, 'metric', '123 km'],
@@ -13,15 +13,15 @@ test.each([
   expect(removeNoBreakSpaces(joinQuantity(formatDistance(distanceM, units)))).toBe(expected);
 });
 
-test('formats an elevation in feet with a thousands separator', () => {
+it('formats an elevation in feet with a thousands separator', () => {
   expect(formatLength(2943, 'imperial')).toEqual({ value: '9,656', unit: 'ft' });
 });
 
-test('formats an elevation just below sea level without a minus sign', () => {
+it('formats an elevation just below sea level without a minus sign', () => {
   expect(formatLength(-0.2, 'metric').value).toBe('0');
 });
 
-test.each([
+it.each([
   [25_000, '25 KB'],
   [2_100_000, '2.1 MB'],
   [41_000_000, '41 MB'],
@@ -30,7 +30,7 @@ test.each([
   expect(removeNoBreakSpaces(joinQuantity(formatBytes(byteCount)))).toBe(expected);
 });
 
-test.each([
+it.each([
   [45 * 60, '45 min'],
   [3590, '1 h 00'],
   [305 * 60, '5 h 05'],
@@ -38,13 +38,13 @@ test.each([
   expect(removeNoBreakSpaces(formatDuration(durationS))).toBe(expected);
 });
 
-test('separates the period of a 12-hour time', () => {
+it('separates the period of a 12-hour time', () => {
   const timeMs = new Date(2027, 8, 12, 19, 31).getTime();
 
   expect(formatClockParts(timeMs, false)).toEqual({ value: '7:31', unit: 'PM' });
 });
 
-test('describes a time after local midnight as tomorrow', () => {
+it('describes a time after local midnight as tomorrow', () => {
   const nowMs = new Date(2027, 8, 12, 23, 50).getTime();
 
   expect(formatDayOffset(nowMs + 20 * 60_000, nowMs)).toBe('tomorrow');

@@ -20,11 +20,11 @@ function measureLines({ features: [firstFeature] }): number[] {
   );
 }
 
-test('draws a route without gaps as one line', () => {
+it('draws a route without gaps as one line', () => {
   expect(measureLines(buildRouteFeatures(STRAIGHT))).toEqual([2000]);
 });
 
-test('draws no line across a gap', () => {
+it('draws no line across a gap', () => {
   const { geometry } = createShape(
     [
       [0, 0],
@@ -38,21 +38,21 @@ test('draws no line across a gap', () => {
   expect(measureLines(features)).toEqual([1000, 1000]);
 });
 
-test('draws the chunks that progress and the sunset point cut, up to those points', () => {
+it('draws the chunks that progress and the sunset point cut, up to those points', () => {
   expect(measureLines(buildPartialChunkFeatures(STRAIGHT, 100, 1060))).toEqual([150, 60]);
 });
 
-test('draws one line when progress and the sunset point are in the same chunk', () => {
+it('draws one line when progress and the sunset point are in the same chunk', () => {
   expect(measureLines(buildPartialChunkFeatures(STRAIGHT, 260, 400))).toEqual([140]);
 });
 
-test('marks only the start of a loop', () => {
+it('marks only the start of a loop', () => {
   const { features } = buildEndpointFeatures(getRouteProfile(createLoopShape(4000)));
 
   expect(features.map(({ properties }) => properties.part)).toEqual(['start']);
 });
 
-test('every overlay layer is valid against the style specification', () => {
+it('every overlay layer is valid against the style specification', () => {
   const layers = [
     ...buildRouteLayers({ progressIndex: 1, endIndex: 4 }),
     ...ENDPOINT_LAYERS,

@@ -1,10 +1,10 @@
 import { chooseScale, computeMetersPerPoint } from './scale';
 
-test('computes 4.78 m per point at zoom 13 and 60° north', () => {
+it('computes 4.78 m per point at zoom 13 and 60° north', () => {
   expect(computeMetersPerPoint(60, 13)).toBeCloseTo(4.78);
 });
 
-test.each([
+it.each([
   [4, 'metric', '300\u00A0m', 75],
   [25, 'metric', '2\u00A0km', 80],
   [4, 'imperial', '1000\u00A0ft', 76.2],

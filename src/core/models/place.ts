@@ -30,4 +30,3 @@ export const placePropertiesSchema = z.object({
   name: z.string().optional(),
   elevationM: z.number().optional(),
 });
-export type PlaceProperties = z.infer<typeof placePropertiesSchema>;

@@ -1,17 +1,17 @@
 import { stepBaseSpeedKmh, stepSunsetMarginMin } from './settingSteps';
 
-test('steps the speed by 0.5 km/h in metric units', () => {
+it('steps the speed by 0.5 km/h in metric units', () => {
   expect(stepBaseSpeedKmh(4, 1, 'metric')).toBe(4.5);
 });
 
-test('steps the speed to the next multiple of 0.2 mph in imperial units', () => {
+it('steps the speed to the next multiple of 0.2 mph in imperial units', () => {
   expect(stepBaseSpeedKmh(4, 1, 'imperial') / 1.609344).toBeCloseTo(2.6);
 });
 
-test('limits the speed to 7 km/h', () => {
+it('limits the speed to 7 km/h', () => {
   expect(stepBaseSpeedKmh(6.9, 1, 'imperial')).toBe(7);
 });
 
-test('limits the margin to 0 minutes', () => {
+it('limits the margin to 0 minutes', () => {
   expect(stepSunsetMarginMin(0, -1)).toBe(0);
 });

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { buildArea } from '@test/offline/offlineSamples';
 
 import type { Bbox, GeometryPoint } from '../models/geo';

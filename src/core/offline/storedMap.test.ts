@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { buildArea, SERVER_URL } from '@test/offline/offlineSamples';
 
 import { buildMapStyle } from '../map/style/buildMapStyle';

@@ -34,33 +34,33 @@ test.each<WaypointRole[]>([
   expect(getLabels(draft)).toEqual(['start', 'via', 'end']);
 });
 
-test('keeps vias in the order of adding while there is no end', () => {
+it('keeps vias in the order of adding while there is no end', () => {
   const draft = add(add(createDraft('A'), 'B', 'via'), 'C', 'via');
 
   expect(getLabels(draft)).toEqual(['A', 'B', 'C']);
 });
 
-test('inserts a via before the last of the waypoints added without a role', () => {
+it('inserts a via before the last of the waypoints added without a role', () => {
   expect(getLabels(add(createDraft('A', 'C'), 'B', 'via'))).toEqual(['A', 'B', 'C']);
 });
 
-test('inserts a via after the start once the end is removed', () => {
+it('inserts a via after the start once the end is removed', () => {
   const draft = removeWaypoint(createDraft('A', 'C'), 'C');
 
   expect(getLabels(add(draft, 'B', 'via'))).toEqual(['A', 'B']);
 });
 
-test('moves a waypoint to a later index', () => {
+it('moves a waypoint to a later index', () => {
   expect(getLabels(moveWaypoint(createDraft('A', 'B', 'C'), 0, 2))).toEqual(['B', 'C', 'A']);
 });
 
-test('ignores a move to an index out of range', () => {
+it('ignores a move to an index out of range', () => {
   const draft = createDraft('A', 'B');
 
   expect(moveWaypoint(draft, 0, -1)).toBe(draft);
 });
 
-test.each([
+it.each([
   [createDraft('Village', 'Hut', 'Peak'), 'Village to Peak'],
   [{ ...createDraft('Village', 'Hut'), roundTrip: true }, 'Hut round trip'],
   [createDraft(MY_POSITION_LABEL, 'Hut'), 'Hut'],
@@ -69,6 +69,6 @@ test.each([
   expect(suggestRouteName(draft)).toBe(expectedName);
 });
 
-test('truncates a suggested name to 80 characters', () => {
+it('truncates a suggested name to 80 characters', () => {
   expect(suggestRouteName(createDraft('A'.repeat(60), 'B'.repeat(60)))).toHaveLength(80);
 });

@@ -16,7 +16,7 @@ function createPoi(changes: Partial<Poi>): Poi {
   return { id: 'Q1', lat: 46.5, lon: 8.5, title: 'Pass', summary: '', ...links, ...changes };
 }
 
-test('replaces an entry that is fetched again', () => {
+it('replaces an entry that is fetched again', () => {
   const cache = mergeIntoCache([], [createPoi({ title: 'Old' })], EARLIER);
 
   expect(mergeIntoCache(cache, [createPoi({ title: 'New' })], LATER)).toMatchObject([
@@ -24,7 +24,7 @@ test('replaces an entry that is fetched again', () => {
   ]);
 });
 
-test('evicts the least recently fetched entry from a full cache', () => {
+it('evicts the least recently fetched entry from a full cache', () => {
   const pois = Array.from({ length: MAX_CACHED_POI_COUNT }, (_, id) => createPoi({ id: `${id}` }));
   const oldCache = mergeIntoCache([], [createPoi({ id: 'oldest' })], EARLIER);
 
@@ -33,11 +33,11 @@ test('evicts the least recently fetched entry from a full cache', () => {
   );
 });
 
-test('expands a bbox outwards to the request grid', () => {
+it('expands a bbox outwards to the request grid', () => {
   expect(snapRequestBbox([-1.491, 42.571, 1.501, 42.599])).toEqual([-1.5, 42.56, 1.52, 42.6]);
 });
 
-test.each(['http://example.org', 'tel:112', 'javascript:void(0)', ' https://example.org', null])(
+it.each(['http://example.org', 'tel:112', 'javascript:void(0)', ' https://example.org', null])(
   'returns no article link for %s',
   (articleUrl) => {
     expect(getArticleUrl(createPoi({ articleUrl }))).toBeNull();
@@ -54,13 +54,13 @@ describe('findPoiOfPlace', () => {
     elevationM: null,
   };
 
-  test('finds a nearby entry with the same name', () => {
+  it('finds a nearby entry with the same name', () => {
     const poi = createPoi({ title: 'Coma Pedrosa', lat: 46.5005 });
 
     expect(findPoiOfPlace([createPoi({ title: 'Chapel' }), poi], peak)).toBe(poi);
   });
 
-  test('ignores a distant entry with the same name', () => {
+  it('ignores a distant entry with the same name', () => {
     expect(findPoiOfPlace([createPoi({ title: peak.label, lat: 46.51 })], peak)).toBeNull();
   });
 });

@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { min, range } from 'd3-array';
 import fc from 'fast-check';
 

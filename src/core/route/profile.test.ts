@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import type { RouteShape } from '@core/models/route';
 import { computeEstimateS } from '@core/pace/estimate';
 import { createShape, createStraightShape } from '@test/hikes/syntheticRoutes';

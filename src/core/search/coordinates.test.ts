@@ -4,7 +4,7 @@ import { buildPositionMessage } from '../share/positionMessage';
 import { parseCoordinates } from './coordinates';
 import { formatCoordinates } from './places';
 
-test.each([
+it.each([
   ['46.5, 8.56', 46.5, 8.56],
   ['46.5 8.56', 46.5, 8.56],
   [' (46.5;8) ', 46.5, 8],
@@ -28,7 +28,7 @@ test.each([
   });
 });
 
-test.each([
+it.each([
   '',
   'GR 11',
   '46,5',
@@ -45,7 +45,7 @@ test.each([
   expect(parseCoordinates(text)).toBeNull();
 });
 
-test('parses every position that formatCoordinates prints', () => {
+it('parses every position that formatCoordinates prints', () => {
   const angle = (limitDeg: number) => fc.double({ min: -limitDeg, max: limitDeg, noNaN: true });
   fc.assert(
     fc.property(angle(90), angle(180), (lat, lon) => {
@@ -58,7 +58,7 @@ test('parses every position that formatCoordinates prints', () => {
   );
 });
 
-test.each(['ios', 'android'] as const)('parses the position message shared from %s', (platform) => {
+it.each(['ios', 'android'] as const)('parses the position message shared from %s', (platform) => {
   const position = { lat: -49.3315, lon: -72.8863 };
   const message = buildPositionMessage({ ...position, t: 0, acc: 8 }, 600_000, platform);
 

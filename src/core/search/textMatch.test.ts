@@ -4,7 +4,7 @@ function getMatchedTexts(label: string, query: string): string[] {
   return splitByMatch(label, query).flatMap(({ text, isMatch }) => (isMatch ? [text] : []));
 }
 
-test.each([
+it.each([
   ['Refuge du Crépuscule', 'CREPUS'],
   ['Tromsø loop', 'tromso'],
   ['Pic de Comapedrosa', 'coma pic'],
@@ -13,21 +13,21 @@ test.each([
   expect(matchesQuery(label, query)).toBe(true);
 });
 
-test('does not match when one word of the query is missing', () => {
+it('does not match when one word of the query is missing', () => {
   expect(matchesQuery('Pic de Comapedrosa', 'coma hut')).toBe(false);
 });
 
-test('marks the accented letters that a plain query matches', () => {
+it('marks the accented letters that a plain query matches', () => {
   expect(getMatchedTexts('Refuge du Cre\u0301puscule', 'crepu')).toEqual(['Crépu']);
 });
 
-test('prefers a match at the start of a word', () => {
+it('prefers a match at the start of a word', () => {
   expect(splitByMatch('Bahut Hut', 'hut')).toEqual([
     { text: 'Bahut ', isMatch: false },
     { text: 'Hut', isMatch: true },
   ]);
 });
 
-test('keeps a label with a surrogate pair intact', () => {
+it('keeps a label with a surrogate pair intact', () => {
   expect(splitByMatch('🏔 Peak', 'pe').map(({ text }) => text)).toEqual(['🏔 ', 'Pe', 'ak']);
 });

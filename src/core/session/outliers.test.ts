@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import type { LatLon } from '@core/models/geo';
 import { SimulatedSession } from '@test/hikes/SimulatedSession';
 import { createStraightShape, offsetPosition } from '@test/hikes/syntheticRoutes';

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { exportGpx } from '@core/gpx/exportGpx';
 import type { SnowType } from '@core/models/session';
 import { computePointForecast, getForecastOrigin } from '@core/pace/pointForecast';

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { computeGeometryStats } from '@core/route/profile';
 import { SimulatedSession } from '@test/hikes/SimulatedSession';
 import { createStraightShape } from '@test/hikes/syntheticRoutes';

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { measureSection } from '@core/route/profile';
 import { reverseShape } from '@core/route/reversal';
 import { SimulatedSession } from '@test/hikes/SimulatedSession';

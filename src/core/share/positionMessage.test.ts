@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import type { TrackPoint } from '../models/session';
 import {
   buildPositionMessage,

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { createFormatters } from '@core/format/formatters';
 import { DEFAULT_SETTINGS } from '@core/models/settings';
 import { createSession } from '@core/session/session';

@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { pointToTile } from '@mapbox/tilebelt';
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import fc from 'fast-check';

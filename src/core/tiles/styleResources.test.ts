@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import { buildMapStyle } from '../map/style/buildMapStyle';

@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { tileToBBOX } from '@mapbox/tilebelt';
 import { sum } from 'd3-array';
 

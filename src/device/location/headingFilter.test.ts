@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { createHeadingFilter } from './headingFilter';
 
 function filterReadings(readingsDeg: number[]): number[] {

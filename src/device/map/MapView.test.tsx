@@ -1,4 +1,3 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { FeatureCollection } from 'geojson';
 import { createRef, type ReactElement } from 'react';

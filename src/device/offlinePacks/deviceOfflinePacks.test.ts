@@ -1,5 +1,3 @@
-import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
-
 import type { AreaSelection, OfflineArea } from '@core/offline/area';
 import type { OfflinePackService } from '@services/offlinePacks';
 import { createMessagesStore } from '@state/messagesStore';

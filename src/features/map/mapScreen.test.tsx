@@ -15,32 +15,32 @@ const CLIMB = createStraightShape(4000, 800);
 const FAR_VIEWPORT = { bbox: [16.3, 48.1, 16.4, 48.2], zoom: 14 };
 
 describe('route sheet', () => {
-  test('shows distance, ascent and the estimate', async () => {
+  it('shows distance, ascent and the estimate', async () => {
     await openRoute(CLIMB);
 
     expect(screen.getByText(/^4\.0\skm\s· ↑800\sm\s· 3\sh\s00\sestimate$/)).toBeOnTheScreen();
   });
 
-  test('gives the latest start, and another for a route that needs a way back', async () => {
+  it('gives the latest start, and another for a route that needs a way back', async () => {
     await openRoute(CLIMB);
 
     expect(screen.getByText(/^Start by \d\d:\d\d to finish before sunset$/)).toBeOnTheScreen();
     expect(screen.getByText(/^With the way back, by \d\d:\d\d$/)).toBeOnTheScreen();
   });
 
-  test('gives no time for the way back of a loop', async () => {
+  it('gives no time for the way back of a loop', async () => {
     await openRoute(createLoopShape(8000));
 
     expect(screen.queryByText(/way back/)).toBeNull();
   });
 
-  test('says when the route no longer fits today', async () => {
+  it('says when the route no longer fits today', async () => {
     await openRoute(CLIMB, createServicesBeforeSunset(3 * 60));
 
     expect(screen.getByText('No longer fits before sunset today')).toBeOnTheScreen();
   });
 
-  test('names a gap between segments', async () => {
+  it('names a gap between segments', async () => {
     const { geometry } = createShape(
       [
         [0, 0, 1000],
@@ -54,7 +54,7 @@ describe('route sheet', () => {
     expect(screen.getByText(/^Has a gap of 1\.0\skm/)).toBeOnTheScreen();
   });
 
-  test('closes when its route is deleted', async () => {
+  it('closes when its route is deleted', async () => {
     const app = await openRoute(CLIMB);
 
     await act(() => app.stores.routes.getState().deleteRoute('route-1'));
@@ -64,7 +64,7 @@ describe('route sheet', () => {
 });
 
 describe('camera', () => {
-  test('follows the hiker during a hike', async () => {
+  it('follows the hiker during a hike', async () => {
     const app = await startHike(CLIMB);
 
     await app.walk(4, 15 * 60);
@@ -73,7 +73,7 @@ describe('camera', () => {
     expect(center.lat).toBeCloseTo(TRAILHEAD.lat + 0.009, 3);
   });
 
-  test('stays where the hiker panned it', async () => {
+  it('stays where the hiker panned it', async () => {
     const app = await startHike(CLIMB);
     await app.panMap(FAR_VIEWPORT);
 
@@ -82,7 +82,7 @@ describe('camera', () => {
     expect(app.services.map.getView().viewport).toEqual(FAR_VIEWPORT);
   });
 
-  test('returns to the hiker with the position button', async () => {
+  it('returns to the hiker with the position button', async () => {
     const app = await startHike(CLIMB);
     await app.panMap(FAR_VIEWPORT);
 
@@ -91,7 +91,7 @@ describe('camera', () => {
     expect(app.services.map.getView().cameraMoves.at(-1)).toMatchObject({ center: TRAILHEAD });
   });
 
-  test('opens where it was left when there is no fix', async () => {
+  it('opens where it was left when there is no fix', async () => {
     const app = await renderApp();
     await app.panMap(FAR_VIEWPORT);
     await app.setForeground(false);
@@ -102,7 +102,7 @@ describe('camera', () => {
     expect(app.services.map.getView().props.initialCamera.center.lon).toBeCloseTo(16.35);
   });
 
-  test('stays where it was left when the server answers before the map has loaded', async () => {
+  it('stays where it was left when the server answers before the map has loaded', async () => {
     const app = await renderApp();
     await app.panMap(FAR_VIEWPORT);
     await app.setForeground(false);
@@ -116,7 +116,7 @@ describe('camera', () => {
   });
 });
 
-test('keeps the chosen layer after a restart', async () => {
+it('keeps the chosen layer after a restart', async () => {
   const app = await renderApp();
   await pressButton('Show satellite map');
 
@@ -125,7 +125,7 @@ test('keeps the chosen layer after a restart', async () => {
   expect(app.services.map.getView().props.mapStyle.name).toBe('Duskline satellite');
 });
 
-test("explains the missing map outside the server's regions", async () => {
+it("explains the missing map outside the server's regions", async () => {
   const app = await renderApp();
 
   await app.panMap(FAR_VIEWPORT);
@@ -133,7 +133,7 @@ test("explains the missing map outside the server's regions", async () => {
   expect(await screen.findByText('No map of this area')).toBeOnTheScreen();
 });
 
-test('a long press during a hike does not open the planner', async () => {
+it('a long press during a hike does not open the planner', async () => {
   const app = await startHike(CLIMB);
 
   await app.longPressMap(TRAILHEAD);

@@ -34,7 +34,7 @@ async function startLateWithStoredArea(shape: RouteShape, alongM: number) {
 }
 
 describe('arrival with breaks', () => {
-  test('is later than the ETA', async () => {
+  it('is later than the ETA', async () => {
     const app = await startHike(CLIMB);
 
     await app.walk(3, 20 * 60);
@@ -43,7 +43,7 @@ describe('arrival with breaks', () => {
     expect(minutesWithBreaks).toBeGreaterThan(readMinutesToArrival(app));
   });
 
-  test('is marked when it is after sunset', async () => {
+  it('is marked when it is after sunset', async () => {
     await startHike(CLIMB, { services: createServicesBeforeSunset(4 * 60 + 15) });
 
     expect(screen.getByLabelText(/^With breaks about .*, after sunset/)).toBeOnTheScreen();
@@ -51,13 +51,13 @@ describe('arrival with breaks', () => {
 });
 
 describe('sunset point', () => {
-  test('is absent when the hiker arrives in daylight', async () => {
+  it('is absent when the hiker arrives in daylight', async () => {
     const app = await startHike(CLIMB);
 
     expect(app.services.map.getView().getFeatures('sunset-point')).toEqual([]);
   });
 
-  test('moves towards the hiker in snow', async () => {
+  it('moves towards the hiker in snow', async () => {
     const app = await startHike(CLIMB, { services: createServicesBeforeSunset(120) });
     const readLatitude = () =>
       app.services.map.getView().getFeatures('sunset-point')[0].geometry.coordinates[1];
@@ -71,7 +71,7 @@ describe('sunset point', () => {
 });
 
 describe('Daylight sheet', () => {
-  test('gives the way back with its own descent', async () => {
+  it('gives the way back with its own descent', async () => {
     await startHike(CLIMB, { alongM: 3000 });
 
     await openDaylightSheet();
@@ -79,7 +79,7 @@ describe('Daylight sheet', () => {
     expect(readLabel(/^Back at the start/)).toMatch(/3\.0\skm · ↑0\sm · ↓300\sm/);
   });
 
-  test('gives a time to turn back when the way there and back does not fit', async () => {
+  it('gives a time to turn back when the way there and back does not fit', async () => {
     await startHike(CLIMB, { services: createServicesBeforeSunset(6 * 60), alongM: 1000 });
 
     await openDaylightSheet();
@@ -87,7 +87,7 @@ describe('Daylight sheet', () => {
     expect(screen.getByLabelText(/^Turn back by: \d\d:\d\d/)).toBeOnTheScreen();
   });
 
-  test('says to turn back now after dark', async () => {
+  it('says to turn back now after dark', async () => {
     await startHike(CLIMB, { services: createServicesBeforeSunset(-30), alongM: 2000 });
 
     await pressButton(/^Sunset warning/);
@@ -96,7 +96,7 @@ describe('Daylight sheet', () => {
     expect(screen.getByLabelText('Turn back by: now')).toBeOnTheScreen();
   });
 
-  test('sets no limit in polar day', async () => {
+  it('sets no limit in polar day', async () => {
     const shape = createStraightShape(8000, 0, { lat: 69.6492, lon: 18.9553 });
     const services = createTestServices(Date.parse('2027-06-21T18:00:00Z'));
     await startHike(shape, { services, alongM: 2000 });
@@ -106,7 +106,7 @@ describe('Daylight sheet', () => {
     expect(screen.getByLabelText('Turn back by: no need today')).toBeOnTheScreen();
   });
 
-  test('says that going on is quicker late in a loop', async () => {
+  it('says that going on is quicker late in a loop', async () => {
     await startHike(createLoopShape(10_000), { alongM: 8000 });
 
     await openDaylightSheet();
@@ -115,7 +115,7 @@ describe('Daylight sheet', () => {
     expect(screen.queryByLabelText(/^(Turn back by|Back at the start)/)).toBeNull();
   });
 
-  test('makes both turning and going on conditional near a summit', async () => {
+  it('makes both turning and going on conditional near a summit', async () => {
     await startHike(CLIMB, { services: createServicesBeforeSunset(120), alongM: 7500 });
 
     await openDaylightSheet();
@@ -124,7 +124,7 @@ describe('Daylight sheet', () => {
     expect(screen.getByText(/^Not coming back\? Going on/)).toBeOnTheScreen();
   });
 
-  test('gives only the distance of the way back without elevation', async () => {
+  it('gives only the distance of the way back without elevation', async () => {
     const shape = createShape([
       [0, 0],
       [0, 6000],
@@ -138,7 +138,7 @@ describe('Daylight sheet', () => {
 });
 
 describe('Turn back', () => {
-  test('leaves the distance back to the start', async () => {
+  it('leaves the distance back to the start', async () => {
     await startHike(CLIMB, { alongM: 3000 });
     await openDaylightSheet();
 
@@ -147,7 +147,7 @@ describe('Turn back', () => {
     expect(screen.getByLabelText('Left: 3.0 km')).toBeOnTheScreen();
   });
 
-  test('can be undone', async () => {
+  it('can be undone', async () => {
     await startHike(CLIMB, { alongM: 3000 });
     await openDaylightSheet();
     await pressButton('Turn back');
@@ -158,7 +158,7 @@ describe('Turn back', () => {
     expect(screen.getByLabelText('Left: 5.0 km')).toBeOnTheScreen();
   });
 
-  test('follows the recorded track without a route', async () => {
+  it('follows the recorded track without a route', async () => {
     const app = await startRecording(CLIMB);
     await app.walk(4, 30 * 60);
     await openDaylightSheet();
@@ -168,7 +168,7 @@ describe('Turn back', () => {
     expect(screen.getByLabelText('Left: 2.0 km')).toBeOnTheScreen();
   });
 
-  test('is offered to a hiker who walks the route backwards', async () => {
+  it('is offered to a hiker who walks the route backwards', async () => {
     const app = await startHike(CLIMB, { alongM: 7000 });
     await app.placeHiker([...CLIMB.geometry].reverse(), 1000);
     await app.walk(4, 15 * 60);
@@ -180,19 +180,19 @@ describe('Turn back', () => {
 });
 
 describe('nearest hut', () => {
-  test('the banner names a hut on the route with its time', async () => {
+  it('the banner names a hut on the route with its time', async () => {
     await startLateWithStoredArea(ROUTE_PAST_HUT, 3220);
 
     expect(await screen.findByText(/^Hut 20\smin back on the route/)).toBeOnTheScreen();
   });
 
-  test('the banner does not name a hut off the route', async () => {
+  it('the banner does not name a hut off the route', async () => {
     await startLateWithStoredArea(CLIMB, 1900);
 
     expect(readLabel(/^Sunset warning/)).not.toMatch(/Hut/);
   });
 
-  test('the sheet lists a hut off the route by straight line, without a time', async () => {
+  it('the sheet lists a hut off the route by straight line, without a time', async () => {
     await startLateWithStoredArea(CLIMB, 1900);
 
     await openDaylightSheet();
@@ -200,7 +200,7 @@ describe('nearest hut', () => {
     expect(readLabel(/^Marmot Hut/)).toMatch(/Off the route, 920\sm west in a straight line$/);
   });
 
-  test('the banner gives the sunset time when no area is stored', async () => {
+  it('the banner gives the sunset time when no area is stored', async () => {
     await startHike(ROUTE_PAST_HUT, { services: createServicesBeforeSunset(30) });
 
     expect(readLabel(/^Sunset warning/)).toMatch(/Sunset at \d\d:\d\d$/);

@@ -10,7 +10,7 @@ const CLIMB = createStraightShape(6000, 600);
 const TROMSO_ROUTE = createStraightShape(4000, 0, { lat: 69.6492, lon: 18.9553 });
 
 describe('panel', () => {
-  test('shows the distance left, elevation and pace', async () => {
+  it('shows the distance left, elevation and pace', async () => {
     const app = await startHike(CLIMB);
 
     await app.walk(3, 20 * 60);
@@ -20,7 +20,7 @@ describe('panel', () => {
     expect(screen.getByLabelText('Pace: 3.0 km/h')).toBeOnTheScreen();
   });
 
-  test('shows imperial units when they are chosen', async () => {
+  it('shows imperial units when they are chosen', async () => {
     const app = await startHike(CLIMB);
     await app.walk(3, 20 * 60);
 
@@ -31,7 +31,7 @@ describe('panel', () => {
     expect(screen.getByText(/GPS ±20\sft/)).toBeOnTheScreen();
   });
 
-  test('collapses to the arrival time and the distance left', async () => {
+  it('collapses to the arrival time and the distance left', async () => {
     await startHike(CLIMB);
 
     await pressButton(/^Arrival/);
@@ -40,7 +40,7 @@ describe('panel', () => {
     expect(screen.queryByRole('button', { name: 'Stop' })).toBeNull();
   });
 
-  test('opens the Point sheet from the profile', async () => {
+  it('opens the Point sheet from the profile', async () => {
     await startHike(CLIMB);
 
     fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
@@ -50,7 +50,7 @@ describe('panel', () => {
     expect(screen.getByRole('heading', { name: /^300\sm along the route/ })).toBeOnTheScreen();
   });
 
-  test('says that times assume flat ground on a route without elevation', async () => {
+  it('says that times assume flat ground on a route without elevation', async () => {
     const shape: RouteShape = createShape([
       [0, 0],
       [0, 4000],
@@ -61,7 +61,7 @@ describe('panel', () => {
     expect(screen.getByText(/times assume flat ground/)).toBeOnTheScreen();
   });
 
-  test('shows "Arrived" at the end and keeps the session running', async () => {
+  it('shows "Arrived" at the end and keeps the session running', async () => {
     const app = await startHike(createStraightShape(600));
 
     await app.walk(4, 10 * 60);
@@ -70,7 +70,7 @@ describe('panel', () => {
     expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
   });
 
-  test('offers the way back at the end of a one-way route', async () => {
+  it('offers the way back at the end of a one-way route', async () => {
     const app = await startHike(createStraightShape(600));
     await app.walk(4, 10 * 60);
 
@@ -79,7 +79,7 @@ describe('panel', () => {
     expect(screen.getByRole('button', { name: 'Turn back' })).toBeOnTheScreen();
   });
 
-  test('shows distance and moving time without a route', async () => {
+  it('shows distance and moving time without a route', async () => {
     const app = await startRecording(CLIMB);
 
     await app.walk(4, 30 * 60);
@@ -88,7 +88,7 @@ describe('panel', () => {
     expect(screen.getByLabelText(/^Moving: 30\smin/)).toBeOnTheScreen();
   });
 
-  test.each([
+  it.each([
     ['2027-05-18T10:00:00Z', 'no sunset today'],
     ['2027-11-28T11:00:00Z', 'sun below horizon'],
   ])('in Tromsø at %s shows "%s"', async (time, expectedText) => {
@@ -97,7 +97,7 @@ describe('panel', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('Stop opens the Track summary', async () => {
+  it('Stop opens the Track summary', async () => {
     const app = await startHike(CLIMB);
     await app.walk(4, 5 * 60);
 
@@ -108,7 +108,7 @@ describe('panel', () => {
 });
 
 describe('chips', () => {
-  test('shows the distance to the route beyond 50 m', async () => {
+  it('shows the distance to the route beyond 50 m', async () => {
     const app = await startHike(CLIMB);
     const { lat, lon } = offsetPosition(200, 0);
 
@@ -118,7 +118,7 @@ describe('chips', () => {
     expect(screen.getByText(/^off route · (190|200)\sm/)).toBeOnTheScreen();
   });
 
-  test('shows the age of the last fix, and no stop, when fixes cease', async () => {
+  it('shows the age of the last fix, and no stop, when fixes cease', async () => {
     const app = await startHike(CLIMB);
     await app.walk(4, 60);
 
@@ -130,13 +130,13 @@ describe('chips', () => {
 });
 
 describe('other screens during a hike', () => {
-  test('hides the tab bar on the map', async () => {
+  it('hides the tab bar on the map', async () => {
     await startHike(CLIMB);
 
     expect(screen.queryByRole('tab')).toBeNull();
   });
 
-  test('leads from Settings back to the hike', async () => {
+  it('leads from Settings back to the hike', async () => {
     await startHike(CLIMB);
     await pressButton('Settings');
 
@@ -147,7 +147,7 @@ describe('other screens during a hike', () => {
 });
 
 describe('recovery', () => {
-  test('shows the panel again after a restart', async () => {
+  it('shows the panel again after a restart', async () => {
     const app = await startHike(CLIMB);
     await app.walk(3, 20 * 60);
 
@@ -156,7 +156,7 @@ describe('recovery', () => {
     expect(screen.getByLabelText('Left: 5.0 km')).toBeOnTheScreen();
   });
 
-  test('offers a hike that was left running for days for saving', async () => {
+  it('offers a hike that was left running for days for saving', async () => {
     const app = await startHike(CLIMB);
     await app.walk(3, 20 * 60);
     app.services.clock.advanceMs(3 * 24 * 3_600_000);
@@ -169,7 +169,7 @@ describe('recovery', () => {
 });
 
 describe('map updates', () => {
-  test('sends the route geometry once, however many fixes arrive', async () => {
+  it('sends the route geometry once, however many fixes arrive', async () => {
     const app = await startHike(CLIMB);
     const { sentData } = app.services.map.getView();
     const sendCount = sentData.get('route')!.length;
@@ -179,7 +179,7 @@ describe('map updates', () => {
     expect(sentData.get('route')).toHaveLength(sendCount);
   });
 
-  test('sends nothing to the map in the background', async () => {
+  it('sends nothing to the map in the background', async () => {
     const app = await startHike(CLIMB);
     await app.setForeground(false);
     const countSends = () => [...app.services.map.getView().sentData.values()].flat().length;

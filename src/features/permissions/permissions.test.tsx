@@ -1,4 +1,3 @@
-import { beforeEach, describe, expect, it } from '@jest/globals';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { LocationAccess } from '@services/location';

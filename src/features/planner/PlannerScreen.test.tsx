@@ -47,7 +47,7 @@ function getWaypointLabels(): string[] {
 }
 
 describe('waypoints', () => {
-  test('opens the planner with the point of a long press on the Map tab', async () => {
+  it('opens the planner with the point of a long press on the Map tab', async () => {
     app = await renderApp();
 
     await app.longPressMap(POINT);
@@ -56,7 +56,7 @@ describe('waypoints', () => {
     expect(screen.getByRole('button', { name: 'Compute' })).toBeDisabled();
   });
 
-  test('adds a tapped point as a via', async () => {
+  it('adds a tapped point as a via', async () => {
     await openPlanner();
     await app.pressMap(POINT);
 
@@ -65,7 +65,7 @@ describe('waypoints', () => {
     expect(getWaypointLabels()).toEqual(['Village', POINT_LABEL, 'Hut']);
   });
 
-  test("starts at the hiker's position", async () => {
+  it("starts at the hiker's position", async () => {
     await openPlanner([]);
     await app.placeHiker([[POINT.lat, POINT.lon]]);
 
@@ -74,7 +74,7 @@ describe('waypoints', () => {
     expect(getWaypointLabels()).toEqual(['My position']);
   });
 
-  test('does not start at a position older than a minute', async () => {
+  it('does not start at a position older than a minute', async () => {
     await openPlanner([]);
     await app.placeHiker([[POINT.lat, POINT.lon]]);
     app.services.clock.advanceMs(61_000);
@@ -85,7 +85,7 @@ describe('waypoints', () => {
     expect(getWaypointLabels()).toEqual([]);
   });
 
-  test('refuses a 26th waypoint', async () => {
+  it('refuses a 26th waypoint', async () => {
     await openPlanner(Array(25).fill(HUT));
 
     await app.longPressMap(POINT);
@@ -94,7 +94,7 @@ describe('waypoints', () => {
     expect(getWaypointLabels()).toHaveLength(25);
   });
 
-  test('moves the selected waypoint to the point of a long press', async () => {
+  it('moves the selected waypoint to the point of a long press', async () => {
     await openPlanner();
     await pressButton('Waypoint 1, Village');
 
@@ -104,7 +104,7 @@ describe('waypoints', () => {
     expect(getWaypointLabels()).toEqual([POINT_LABEL, 'Hut']);
   });
 
-  test('reorders with a button', async () => {
+  it('reorders with a button', async () => {
     await openPlanner();
     await pressButton('Waypoint 2, Hut');
 
@@ -114,7 +114,7 @@ describe('waypoints', () => {
     expect(getWaypointLabels()).toEqual(['Hut', 'Village']);
   });
 
-  test('reorders with an accessibility action', async () => {
+  it('reorders with an accessibility action', async () => {
     await openPlanner();
 
     fireEvent(screen.getByRole('button', { name: 'Waypoint 1, Village' }), 'accessibilityAction', {
@@ -124,7 +124,7 @@ describe('waypoints', () => {
     expect(getWaypointLabels()).toEqual(['Hut', 'Village']);
   });
 
-  test('restores an unsaved plan and its result after a restart', async () => {
+  it('restores an unsaved plan and its result after a restart', async () => {
     await openResult();
 
     app = await app.restart('/planner');
@@ -136,7 +136,7 @@ describe('waypoints', () => {
 });
 
 describe('computing', () => {
-  test('shows the estimate, the profile and the surface in the mode success', async () => {
+  it('shows the estimate, the profile and the surface in the mode success', async () => {
     await openResult();
 
     const estimateText = formatDuration(computeEstimateS(CANNED_ROUTE, 4));
@@ -145,7 +145,7 @@ describe('computing', () => {
     expect(screen.getByText(`Path ${CANNED_ROUTE.surface.path}%`)).toBeVisible();
   });
 
-  test('warns of alpine terrain and of a via ferrata', async () => {
+  it('warns of alpine terrain and of a via ferrata', async () => {
     await openPlanner();
     const difficulty = { alpineM: 1600, viaFerrataM: 3 };
     jest.spyOn(app.services.remoteApi, 'route').mockResolvedValue({ ...CANNED_ROUTE, difficulty });
@@ -156,7 +156,7 @@ describe('computing', () => {
     expect(screen.getByText(/^10.m of via ferrata/)).toBeVisible();
   });
 
-  test('does not warn of a few meters of alpine terrain', async () => {
+  it('does not warn of a few meters of alpine terrain', async () => {
     await openPlanner();
     const difficulty = { alpineM: 3, viaFerrataM: 0 };
     jest.spyOn(app.services.remoteApi, 'route').mockResolvedValue({ ...CANNED_ROUTE, difficulty });
@@ -166,7 +166,7 @@ describe('computing', () => {
     expect(screen.queryByText(/alpine terrain/)).toBeNull();
   });
 
-  test('requests a round trip when its toggle is on', async () => {
+  it('requests a round trip when its toggle is on', async () => {
     await openPlanner();
     fireEvent.press(screen.getByRole('switch', { name: 'Round trip' }));
 
@@ -176,7 +176,7 @@ describe('computing', () => {
     expect(request?.body).toMatchObject({ roundTrip: true });
   });
 
-  test('marks the result as out of date after an edit', async () => {
+  it('marks the result as out of date after an edit', async () => {
     await openResult();
 
     await app.longPressMap(POINT);
@@ -185,7 +185,7 @@ describe('computing', () => {
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
-  test.each([
+  it.each([
     ['empty', NO_ROUTE_MESSAGE],
     ['refusing', REFUSAL_MESSAGE],
     ['malformed', /^Needs connection/],
@@ -199,7 +199,7 @@ describe('computing', () => {
     expect(getWaypointLabels()).toEqual(['Village', 'Hut']);
   });
 
-  test('shows progress, then "Needs connection", in the mode slow', async () => {
+  it('shows progress, then "Needs connection", in the mode slow', async () => {
     await openPlanner();
     app.services.backend.mode = 'slow';
     await pressButton('Compute');
@@ -212,7 +212,7 @@ describe('computing', () => {
 });
 
 describe('saving', () => {
-  test('saves under the typed name and opens Routes', async () => {
+  it('saves under the typed name and opens Routes', async () => {
     await openResult();
     await pressButton('Save');
     fireEvent.changeText(screen.getByDisplayValue('Village to Hut'), 'Sunday hike');
@@ -223,7 +223,7 @@ describe('saving', () => {
     expect(screen.getByText('Sunday hike')).toBeVisible();
   });
 
-  test('saves the route and opens New area for it on "Download area"', async () => {
+  it('saves the route and opens New area for it on "Download area"', async () => {
     await openResult();
 
     await pressButton('Download area');
@@ -237,7 +237,7 @@ describe('saving', () => {
     });
   });
 
-  test('replaces a saved plan that was edited', async () => {
+  it('replaces a saved plan that was edited', async () => {
     app = await renderApp();
     await editSavedPlan();
     await pressButton('Edit waypoints');
@@ -251,7 +251,7 @@ describe('saving', () => {
     expect(summaries).toMatchObject([{ name: 'Saved plan', waypointCount: 2 }]);
   });
 
-  test('keeps an unsaved plan when the hiker declines to discard it', async () => {
+  it('keeps an unsaved plan when the hiker declines to discard it', async () => {
     await openPlanner();
     await pressButton('Back');
     await editSavedPlan();

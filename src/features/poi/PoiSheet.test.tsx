@@ -33,7 +33,7 @@ beforeEach(async () => {
 describe('with a fetched point of interest', () => {
   beforeEach(() => showViewport(getViewport(1000)));
 
-  test('opens a sheet with the title, summary, thumbnail and credit', async () => {
+  it('opens a sheet with the title, summary, thumbnail and credit', async () => {
     await app.pressMap(POI, [findPin()!]);
 
     expect(screen.getByRole('heading', { name: POI.title })).toBeVisible();
@@ -42,7 +42,7 @@ describe('with a fetched point of interest', () => {
     expect(screen.getByText(`Photo: ${POI.imageCredit}`)).toBeVisible();
   });
 
-  test('opens the article', async () => {
+  it('opens the article', async () => {
     const openUrl = jest.spyOn(app.services.system, 'openUrl');
     await app.pressMap(POI, [findPin()!]);
 
@@ -51,13 +51,13 @@ describe('with a fetched point of interest', () => {
     expect(openUrl).toHaveBeenCalledWith(POI.articleUrl);
   });
 
-  test('removes the pins when the setting is off', async () => {
+  it('removes the pins when the setting is off', async () => {
     await act(() => app.stores.settings.getState().updateSettings({ showPoi: false }));
 
     expect(findPin()).toBeUndefined();
   });
 
-  test('shows the cached pins after a restart without a connection', async () => {
+  it('shows the cached pins after a restart without a connection', async () => {
     await app.setOnline(false);
 
     app = await app.restart();
@@ -67,7 +67,7 @@ describe('with a fetched point of interest', () => {
     expect(screen.getByText(/^Needs connection/)).toBeVisible();
   });
 
-  test('hides "Needs connection" after a few seconds, for the rest of the outage', async () => {
+  it('hides "Needs connection" after a few seconds, for the rest of the outage', async () => {
     await app.setOnline(false);
     await showViewport(getViewport(5000));
     await app.advanceTime(6000);
@@ -77,7 +77,7 @@ describe('with a fetched point of interest', () => {
     expect(screen.queryByText(/^Needs connection/)).toBeNull();
   });
 
-  test('requests the pins again on return to an area that the cache has evicted', async () => {
+  it('requests the pins again on return to an area that the cache has evicted', async () => {
     await showViewport(getViewport(5000));
     await act(async () => app.stores.poi.setState({ pois: [] }));
 
@@ -86,7 +86,7 @@ describe('with a fetched point of interest', () => {
     expect(findPin()).toBeDefined();
   });
 
-  test('keeps the pins in the mode empty', async () => {
+  it('keeps the pins in the mode empty', async () => {
     app.services.backend.mode = 'empty';
 
     await showViewport(getViewport(5000));
@@ -94,7 +94,7 @@ describe('with a fetched point of interest', () => {
     expect(findPin()).toBeDefined();
   });
 
-  test('keeps the pins and shows "Needs connection" in the mode slow', async () => {
+  it('keeps the pins and shows "Needs connection" in the mode slow', async () => {
     app.services.backend.mode = 'slow';
 
     await showViewport(getViewport(5000));
@@ -104,7 +104,7 @@ describe('with a fetched point of interest', () => {
     expect(screen.getByText(/^Needs connection/)).toBeVisible();
   });
 
-  test("keeps the pins and shows the server's message in the mode refusing", async () => {
+  it("keeps the pins and shows the server's message in the mode refusing", async () => {
     app.services.backend.mode = 'refusing';
 
     await showViewport(getViewport(5000));
@@ -114,7 +114,7 @@ describe('with a fetched point of interest', () => {
   });
 });
 
-test('requests nothing for a map that is zoomed far out', async () => {
+it('requests nothing for a map that is zoomed far out', async () => {
   app.services.backend.requests.length = 0;
 
   await showViewport(getViewport(100_000, 7));
@@ -122,7 +122,7 @@ test('requests nothing for a map that is zoomed far out', async () => {
   expect(app.services.backend.requests).toEqual([]);
 });
 
-test('opens a sheet for a hut of the base map', async () => {
+it('opens a sheet for a hut of the base map', async () => {
   const properties = { id: 'n1', kind: 'hut', name: 'High Hut', elevationM: 2250 };
 
   await app.pressMap(POI, [

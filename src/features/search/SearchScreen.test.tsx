@@ -40,7 +40,7 @@ function getSearchRequests() {
   return app.services.backend.requests.filter(({ path }) => path === '/search');
 }
 
-test('centres the map on a chosen result and offers start, via and end', async () => {
+it('centres the map on a chosen result and offers start, via and end', async () => {
   await openSearch();
   await typeQuery('marmot h');
 
@@ -53,7 +53,7 @@ test('centres the map on a chosen result and offers start, via and end', async (
   expect(screen.getAllByRole('button', { name: /^Add as (start|via|end)$/ })).toHaveLength(3);
 });
 
-test('opens the planner with the place that was added', async () => {
+it('opens the planner with the place that was added', async () => {
   await openSearch();
   await typeQuery('marmot h');
   await pressButton(/^Marmot Hut, Hut/);
@@ -63,7 +63,7 @@ test('opens the planner with the place that was added', async () => {
   expect(screen.getByRole('button', { name: 'Waypoint 1, Marmot Hut' })).toBeVisible();
 });
 
-test('sends one request for a burst of keystrokes', async () => {
+it('sends one request for a burst of keystrokes', async () => {
   await openSearch();
 
   fireEvent.changeText(screen.getByRole('searchbox'), 'm');
@@ -72,7 +72,7 @@ test('sends one request for a burst of keystrokes', async () => {
   expect(getSearchRequests().map(({ query }) => query.q)).toEqual(['ma']);
 });
 
-test('keeps the newer results when an older reply arrives late', async () => {
+it('keeps the newer results when an older reply arrives late', async () => {
   await openSearch();
   let resolveOlderReply = (_places: Place[]): void => undefined;
   jest
@@ -88,7 +88,7 @@ test('keeps the newer results when an older reply arrives late', async () => {
   expect(screen.queryByRole('button', { name: /^Old Hut/ })).toBeNull();
 });
 
-test('reads a pasted position message without asking the server', async () => {
+it('reads a pasted position message without asking the server', async () => {
   await openSearch();
 
   await typeQuery(buildPositionMessage({ lat: -49.3315, lon: -72.8863, t: 0, acc: 5 }, 0, 'ios'));
@@ -97,7 +97,7 @@ test('reads a pasted position message without asking the server', async () => {
   expect(getSearchRequests()).toEqual([]);
 });
 
-test('says that nothing was found in the mode empty', async () => {
+it('says that nothing was found in the mode empty', async () => {
   await openSearch('empty');
 
   await typeQuery('marmot');
@@ -105,7 +105,7 @@ test('says that nothing was found in the mode empty', async () => {
   expect(screen.getByText('No places found')).toBeVisible();
 });
 
-test('shows progress, then "Needs connection", in the mode slow', async () => {
+it('shows progress, then "Needs connection", in the mode slow', async () => {
   await openSearch('slow');
   await typeQuery('marmot');
   expect(screen.getByText('Searching…')).toBeVisible();
@@ -115,7 +115,7 @@ test('shows progress, then "Needs connection", in the mode slow', async () => {
   expect(screen.getByText('Needs connection')).toBeVisible();
 });
 
-test("shows the server's message in the mode refusing", async () => {
+it("shows the server's message in the mode refusing", async () => {
   await openSearch('refusing');
 
   await typeQuery('marmot');
@@ -123,7 +123,7 @@ test("shows the server's message in the mode refusing", async () => {
   expect(screen.getByText(REFUSAL_MESSAGE)).toBeVisible();
 });
 
-test('searches only saved routes and waypoints while offline', async () => {
+it('searches only saved routes and waypoints while offline', async () => {
   app = await renderApp();
   await saveRoute('Hut tour');
   await app.setOnline(false);
@@ -137,7 +137,7 @@ test('searches only saved routes and waypoints while offline', async () => {
   expect(getSearchRequests()).toEqual([]);
 });
 
-test('opens a saved route from the results', async () => {
+it('opens a saved route from the results', async () => {
   await openSearch();
   await saveRoute('Evening loop');
   await typeQuery('evening');

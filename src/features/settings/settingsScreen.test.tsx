@@ -10,7 +10,7 @@ async function pressControl(role: 'radio' | 'switch', name: string): Promise<voi
   await act(async () => fireEvent.press(screen.getByRole(role, { name })));
 }
 
-test('shows the defaults of the specification', async () => {
+it('shows the defaults of the specification', async () => {
   await renderApp({ url: '/settings' });
 
   expect(screen.getByRole('radio', { name: 'Metric' })).toBeChecked();
@@ -18,7 +18,7 @@ test('shows the defaults of the specification', async () => {
   expect(screen.getByText(/^60\smin/)).toBeOnTheScreen();
 });
 
-test('shows the base speed in mph with imperial units', async () => {
+it('shows the base speed in mph with imperial units', async () => {
   await renderApp({ url: '/settings' });
 
   await pressControl('radio', 'Imperial');
@@ -26,7 +26,7 @@ test('shows the base speed in mph with imperial units', async () => {
   expect(screen.getByText(/^2\.5\smph/)).toBeOnTheScreen();
 });
 
-test('keeps a changed setting after a restart', async () => {
+it('keeps a changed setting after a restart', async () => {
   const app = await renderApp({ url: '/settings' });
   await pressButton('Increase sunset safety margin');
 
@@ -35,7 +35,7 @@ test('keeps a changed setting after a restart', async () => {
   expect(screen.getByText(/^75\smin/)).toBeOnTheScreen();
 });
 
-test('disables a step beyond the lowest speed', async () => {
+it('disables a step beyond the lowest speed', async () => {
   await renderApp({ url: '/settings' });
 
   for (let step = 0; step < 4; step++) await pressButton('Decrease base hiking speed');
@@ -44,7 +44,7 @@ test('disables a step beyond the lowest speed', async () => {
   expect(screen.getByText(/^2\.0\skm\/h lowest/)).toBeOnTheScreen();
 });
 
-test('reports a setting that could not be saved', async () => {
+it('reports a setting that could not be saved', async () => {
   const app = await renderApp({ url: '/settings' });
   setDiskFull(app.services, true);
 
@@ -53,7 +53,7 @@ test('reports a setting that could not be saved', async () => {
   expect(screen.getByText(/This setting could not be saved/)).toBeOnTheScreen();
 });
 
-test('shows the bytes of stored maps', async () => {
+it('shows the bytes of stored maps', async () => {
   const services = createTestServices();
   await storeDoneArea(services, buildArea());
 
@@ -62,7 +62,7 @@ test('shows the bytes of stored maps', async () => {
   expect(await screen.findByText(/^Maps\s3\.0\sMB/)).toBeOnTheScreen();
 });
 
-test("lists the server's data credits under About", async () => {
+it("lists the server's data credits under About", async () => {
   const app = await renderApp({ url: '/settings' });
   const { credits } = await app.services.remoteApi.getManifest();
 

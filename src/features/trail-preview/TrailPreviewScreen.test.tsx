@@ -27,13 +27,13 @@ async function openPager(): Promise<void> {
   await (await renderApp({ url: URL, services })).advanceTime(RETRY_MS);
 }
 
-test('shows the first photo in the mode success', async () => {
+it('shows the first photo in the mode success', async () => {
   await openPreview('success');
 
   expect(screen.getByRole('img', { name: 'Photo 1 of the trail' })).toBeVisible();
 });
 
-test('shows the position in the set, the date and the credit', async () => {
+it('shows the position in the set, the date and the credit', async () => {
   await openPager();
 
   expect(screen.getByText('1 of 2')).toBeVisible();
@@ -41,7 +41,7 @@ test('shows the position in the set, the date and the credit', async () => {
   expect(screen.getByText('Photo: A. Hiker, CC BY 4.0')).toBeVisible();
 });
 
-test('follows a swipe to the next photo', async () => {
+it('follows a swipe to the next photo', async () => {
   await openPager();
 
   fireEvent.scroll(screen.getByLabelText('Photos of the trail'), {
@@ -52,7 +52,7 @@ test('follows a swipe to the next photo', async () => {
   expect(screen.getByText('Date unknown')).toBeVisible();
 });
 
-test('shows the next photo on a button press', async () => {
+it('shows the next photo on a button press', async () => {
   await openPager();
 
   fireEvent.press(screen.getByRole('button', { name: 'Next photo' }));
@@ -60,7 +60,7 @@ test('shows the next photo on a button press', async () => {
   expect(screen.getByRole('img', { name: 'Photo 2 of the trail' })).toBeVisible();
 });
 
-test('says so when a photo fails to load', async () => {
+it('says so when a photo fails to load', async () => {
   await openPager();
 
   fireEvent(screen.getByRole('img', { name: 'Photo 1 of the trail' }), 'error');
@@ -68,13 +68,13 @@ test('says so when a photo fails to load', async () => {
   expect(screen.getByText('This photo could not be loaded')).toBeVisible();
 });
 
-test('shows "No imagery here" in the mode empty', async () => {
+it('shows "No imagery here" in the mode empty', async () => {
   await openPreview('empty');
 
   expect(screen.getByText('No imagery here')).toBeVisible();
 });
 
-test('shows progress, then "Needs connection", in the mode slow', async () => {
+it('shows progress, then "Needs connection", in the mode slow', async () => {
   const app = await openPreview('slow');
   expect(screen.getByText('Looking for photos…')).toBeVisible();
 
@@ -83,13 +83,13 @@ test('shows progress, then "Needs connection", in the mode slow', async () => {
   expect(screen.getByText('Needs connection')).toBeVisible();
 });
 
-test("shows the server's message in the mode refusing", async () => {
+it("shows the server's message in the mode refusing", async () => {
   await openPreview('refusing');
 
   expect(screen.getByText(REFUSAL_MESSAGE)).toBeVisible();
 });
 
-test('loads the photos by itself when the connection returns', async () => {
+it('loads the photos by itself when the connection returns', async () => {
   const app = await openPreview('failing');
   await app.setOnline(false);
   app.services.backend.mode = 'success';
@@ -100,7 +100,7 @@ test('loads the photos by itself when the connection returns', async () => {
   expect(screen.getByRole('img', { name: 'Photo 1 of the trail' })).toBeVisible();
 });
 
-test('sends no request for a link with an invalid position', async () => {
+it('sends no request for a link with an invalid position', async () => {
   const app = await openPreview('success', '/trail-preview?lat=abc&lon=8');
 
   expect(screen.getByText('No imagery here')).toBeVisible();

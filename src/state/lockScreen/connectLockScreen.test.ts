@@ -1,5 +1,3 @@
-import { beforeEach, describe, expect, it } from '@jest/globals';
-
 import { createTestServices, type TestServices } from '@test/fakes/createTestServices';
 import { flushPromises, launchStores } from '@test/hikes/launchStores';
 import { createRoute, createStraightShape } from '@test/hikes/syntheticRoutes';

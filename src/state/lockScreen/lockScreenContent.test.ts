@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { createFormatters } from '@core/format/formatters';
 import { SimulatedSession } from '@test/hikes/SimulatedSession';
 import { createShape, createStraightShape } from '@test/hikes/syntheticRoutes';

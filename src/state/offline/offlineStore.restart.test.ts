@@ -1,5 +1,3 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
-
 import { buildMapStyle } from '@core/map/style/buildMapStyle';
 import type { OfflineArea } from '@core/offline/area';
 import type { TestServices } from '@test/fakes/createTestServices';

@@ -1,5 +1,3 @@
-import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
-
 import { buildMapStyle } from '@core/map/style/buildMapStyle';
 import { MAX_AREA_BYTES, type OfflineArea } from '@core/offline/area';
 import { REFUSAL_MESSAGE } from '@dev/stand-in-backend/standInBackend';

@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { range } from 'd3-array';
 
 import type { TrackPoint } from '@core/models/session';

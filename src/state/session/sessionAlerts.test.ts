@@ -1,5 +1,3 @@
-import { describe, expect, it, jest } from '@jest/globals';
-
 import { getSunState } from '@core/sunset/sun';
 import { TEST_START_MS } from '@test/fakes/createTestServices';
 import { flushPromises } from '@test/hikes/launchStores';

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { setDiskFull } from '@test/fakes/createTestServices';
 import { SimulatedPhone } from '@test/hikes/SimulatedPhone';
 import { createStraightShape } from '@test/hikes/syntheticRoutes';
