@@ -13,6 +13,11 @@ const CAMERA_MARGIN = 28;
 const MIN_CAMERA_HEIGHT = 88;
 /** Below this height of the uncovered map, width is cheaper to give up than height. */
 const SHORT_AREA_HEIGHT = 320;
+/**
+ * The most height that `topLeft` takes from the sheet, which must keep its buttons on the screen.
+ * It is less than an unfolded rail needs: unfolding widens `topLeft`, which would loop the layout.
+ */
+const MAX_RESERVED_HEIGHT = 3 * RAIL_STEP;
 const SCALE_BAR_HEIGHT = 36;
 /** Assumed until the first layout, so that every control is rendered. */
 const MAX_AREA_HEIGHT = 1000;
@@ -62,7 +67,8 @@ export function MapLayout({
 
   // A rail of four buttons folds into two columns when the area is short.
   const minRowCount = rail.length === 3 ? 3 : 2;
-  const minAreaHeight = Math.max(minRowCount * RAIL_STEP, (topLeftHeight ?? 0) + spacing.sm);
+  const reservedHeight = Math.min((topLeftHeight ?? 0) + spacing.sm, MAX_RESERVED_HEIGHT);
+  const minAreaHeight = Math.max(minRowCount * RAIL_STEP, reservedHeight);
   const rowCount = Math.max(Math.floor((areaHeight ?? MAX_AREA_HEIGHT) / RAIL_STEP), minRowCount);
   const railWidth = Math.ceil(rail.length / rowCount) * RAIL_STEP;
   const hasRoomAtLeft = (topLeftHeight ?? 0) + RAIL_STEP <= (areaHeight ?? MAX_AREA_HEIGHT);

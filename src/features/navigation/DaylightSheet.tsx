@@ -87,7 +87,7 @@ export function DaylightSheet({ onClose }: { onClose: () => void }): ReactElemen
         ))}
         {wayBack?.isGoingOnQuicker && (
           <View style={styles.row}>
-            <Notice icon="walk" text={describeGoingOn(wayBack)} />
+            <Notice icon="walk" text={describeGoingOn(wayBack)} isNeutral />
           </View>
         )}
         {routeHut && <HutRow place={routeHut.place} detail={describeRouteHut(routeHut)} />}

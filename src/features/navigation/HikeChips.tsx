@@ -28,10 +28,10 @@ export function HikeChips(): ReactElement {
       {offRouteDistance !== null && (
         <Chip icon="alert-outline" label={`off route · ${offRouteDistance}`} isAccent />
       )}
-      {isWalkingBackwards && (
+      {isWalkingBackwards && offRouteDistance === null && (
         <ActionChip
           icon="swap-horizontal"
-          label="Walking backwards"
+          label="Wrong way?"
           actionLabel="Reverse the route"
           onPress={() => void followWalkingDirection()}
         />

@@ -27,28 +27,30 @@ export function PanelHeader({ isCollapsed, onToggle }: PanelHeaderProps): ReactE
 
   const { label, isAccent, hasArrived } = headline;
   return (
-    <View style={styles.header}>
-      <Touchable
-        aria-label={`${label}: ${joinQuantity(headline).trim()}`}
-        aria-expanded={!isCollapsed}
-        accessibilityHint={isCollapsed ? 'Shows all figures' : 'Shows more of the map'}
-        onPress={onToggle}
-        style={styles.headline}
-      >
-        <AppText variant="label" isAccent={isAccent}>
-          {label}
-        </AppText>
-        {hasArrived ? (
-          <View style={[commonStyles.row, styles.arrived]}>
-            <Icon name="flag-checkered" size={40} color={colors.accent} />
-            <AppText variant="screenTitle">{headline.value}</AppText>
-          </View>
-        ) : (
-          <QuantityText variant="arrivalTime" quantity={headline} isAccent={isAccent} />
-        )}
-      </Touchable>
-      {isCollapsed && hasRoute ? <RemainingFigure /> : <SunsetFigure />}
-    </View>
+    <>
+      <AppText variant="label" isAccent={isAccent} style={styles.label}>
+        {label}
+      </AppText>
+      <View style={styles.figures}>
+        <Touchable
+          aria-label={`${label}: ${joinQuantity(headline).trim()}`}
+          aria-expanded={!isCollapsed}
+          accessibilityHint={isCollapsed ? 'Shows all figures' : 'Shows more of the map'}
+          onPress={onToggle}
+          style={styles.headline}
+        >
+          {hasArrived ? (
+            <View style={[commonStyles.row, styles.arrived]}>
+              <Icon name="flag-checkered" size={40} color={colors.accent} />
+              <AppText variant="screenTitle">{headline.value}</AppText>
+            </View>
+          ) : (
+            <QuantityText variant="arrivalTime" quantity={headline} isAccent={isAccent} />
+          )}
+        </Touchable>
+        {isCollapsed && hasRoute ? <RemainingFigure /> : <SunsetFigure />}
+      </View>
+    </>
   );
 }
 
@@ -65,8 +67,9 @@ function RemainingFigure(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  header: { ...commonStyles.spreadRow, alignItems: 'flex-end', columnGap: spacing.sm },
-  headline: { flexGrow: 1, maxWidth: '100%', paddingTop: spacing.sm, borderRadius: radii.field },
+  label: { paddingTop: spacing.sm },
+  figures: { ...commonStyles.spreadRow, alignItems: 'flex-end', columnGap: spacing.sm },
+  headline: { flexGrow: 1, maxWidth: '100%', borderRadius: radii.field },
   arrived: { paddingVertical: spacing.md },
   end: { alignItems: 'flex-end', marginLeft: 'auto', paddingBottom: spacing.xs },
 });

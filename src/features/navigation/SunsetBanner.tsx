@@ -19,6 +19,8 @@ export function SunsetBanner(): ReactElement | null {
   const warning = useNavigationStatus(
     ({ sunsetWarning }) => sunsetWarning && describeSunsetWarning(sunsetWarning, formatters),
   );
+  // Off the route, the map needs the room, and a hut's time leaves out the way to the route.
+  const isOffRoute = useNavigationStatus(({ route }) => route?.isOffRoute);
   if (warning === null) return null;
 
   return (
@@ -34,7 +36,7 @@ export function SunsetBanner(): ReactElement | null {
         <AppText variant="label" isAccent>
           {warning.title}
         </AppText>
-        <AppText>{warning.detail}</AppText>
+        {!isOffRoute && <AppText>{warning.detail}</AppText>}
       </View>
     </Touchable>
   );
@@ -50,5 +52,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   iconBlock: { width: 46, backgroundColor: colors.accent },
-  text: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.xs, paddingVertical: spacing.sm },
+  text: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
 });

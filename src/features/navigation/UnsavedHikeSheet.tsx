@@ -59,12 +59,9 @@ function SaveHikeSheet({
         </ButtonRow>
       }
     >
+      <AppText variant="rowTitle">{hike.name}</AppText>
       <AppText variant="label" isAccent>
-        {[
-          hike.name,
-          formatDate(hike.startedAtMs, clock.getNowMs()),
-          formatDistanceText(hike.distanceM),
-        ].join(' · ')}
+        {`${formatDate(hike.startedAtMs, clock.getNowMs())} · ${formatDistanceText(hike.distanceM)}`}
       </AppText>
       <AppText>{REASON_TEXTS[hike.reason]}</AppText>
     </ModalSheet>

@@ -173,7 +173,7 @@ describe('Turn back', () => {
     await app.placeHiker([...CLIMB.geometry].reverse(), 1000);
     await app.walk(4, 15 * 60);
 
-    await pressButton(/^Walking backwards/);
+    await pressButton(/^Wrong way/);
 
     expect(screen.getByLabelText('Left: 6.0 km')).toBeOnTheScreen();
   });

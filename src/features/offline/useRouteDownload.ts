@@ -33,7 +33,7 @@ export function useRouteDownload({ id, name, bbox }: RouteSummary): RouteDownloa
       const manifest = await queryClient.fetchQuery(createManifestQuery(remoteApi));
       const { areas, createArea } = offline.getState();
       if (!canImproveCoverage(bbox, manifest.tileSets.topo.coverage, areas)) {
-        showMessage('There is no more map to download for this route.');
+        showMessage('The missing map of this route is not available yet.');
       } else if (await createArea(name, selectRouteArea(bbox), manifest)) {
         router.push({ pathname: '/new-area', params: { bbox: bbox.join(), name, routeId: id } });
       }

@@ -35,6 +35,14 @@ export const states: PreviewStates = {
   },
   'live-pace': walkWithLivePace,
   'sunset-warning': walkTowardsSunset,
+  async 'several-warnings'(preview) {
+    await walkTowardsSunset(preview);
+    await preview.controls.setConditions({ isOffRoute: true });
+    await preview.controls.walk(3, 5 * 60);
+    await preview.controls.setConditions({ hasGpsSignal: false });
+    await preview.controls.stand(5 * 60);
+    await preview.waitForText(/^No GPS for/);
+  },
   async daylight(preview) {
     await walkTowardsSunset(preview);
     await preview.press(/^Sunset warning/);
