@@ -14,11 +14,12 @@ export function WithBreaksLine(): ReactElement | null {
       ? null
       : {
           time: formatClockTime(route.arrivalWithBreaksMs),
+          isSameAsEta: formatClockTime(route.arrivalWithBreaksMs) === formatClockTime(route.etaMs),
           isAfterSunset: route.isArrivalWithBreaksAfterSunset,
         },
   );
   if (forecast === null) return null;
-  const { time, isAfterSunset } = forecast;
+  const { time, isSameAsEta, isAfterSunset } = forecast;
   return (
     <AppText
       isAccent={isAfterSunset}
@@ -26,7 +27,7 @@ export function WithBreaksLine(): ReactElement | null {
     >
       With breaks about{' '}
       <AppText variant="label" isAccent={isAfterSunset}>
-        {time}
+        {isSameAsEta ? 'the same' : time}
       </AppText>
     </AppText>
   );
