@@ -19,9 +19,10 @@ function formatTitle({ kind, eventMs, arrivalMs, hasArrivalTime }: SunsetWarning
   if (kind === 'before-sunrise' || kind === 'polar-night') {
     return hasArrivalTime ? 'Arrival in the dark' : 'The sun is down';
   }
-  const differenceS = Math.abs(arrivalMs - eventMs) / 1000;
-  if (differenceS < 30) return hasArrivalTime ? 'Arrival at sunset' : 'The sun is setting';
-  const difference = formatDuration(differenceS);
+  // Clock times drop their seconds, and the difference must agree with the two that are shown.
+  const differenceMin = Math.abs(Math.floor(arrivalMs / 60_000) - Math.floor(eventMs / 60_000));
+  if (differenceMin === 0) return hasArrivalTime ? 'Arrival at sunset' : 'The sun is setting';
+  const difference = formatDuration(differenceMin * 60);
   if (kind === 'before-sunset') {
     return hasArrivalTime ? `Arrival ${difference} before sunset` : `Sunset in ${difference}`;
   }
