@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { it } from 'node:test';
 
 import { createRuler } from '@core/geo/distance';
 
@@ -11,7 +11,7 @@ import { buildElevations } from './terrain';
 const { nodes, ways } = buildOsmElements(buildElevations());
 const walkableWays = ways.filter(({ tags }) => 'highway' in tags);
 
-test('the sample route follows the ways of the region', () => {
+it('the sample route follows the ways of the region', () => {
   const ruler = createRuler(PLACES.larchford.lat);
   const wayNodeIds = new Set(walkableWays.flatMap(({ nodeIds }) => nodeIds));
   const wayNodes = nodes.filter(({ id }) => wayNodeIds.has(id));
@@ -23,7 +23,7 @@ test('the sample route follows the ways of the region', () => {
   assert.equal(strayPoints.length, 0, 'run `npm run stand-in:record` after changing the region');
 });
 
-test('every way can be reached from every other', () => {
+it('every way can be reached from every other', () => {
   const reachedIds = new Set(walkableWays[0]?.nodeIds);
   const isReached = ({ nodeIds }: { nodeIds: number[] }): boolean =>
     nodeIds.some((id) => reachedIds.has(id));

@@ -6,8 +6,6 @@ import { Notice } from '@ui/Notice';
 
 /** Distances are shown to the nearest 10 m, and a short section must not read as 0 m. */
 const MIN_SHOWN_DISTANCE_M = 10;
-/** A waypoint beside a junction, as on a summit, can snap this far into an alpine trail. */
-const MAX_IGNORED_ALPINE_M = 10;
 
 /** One line for each kind of difficult terrain on a route; nothing when it has none. */
 export function DifficultyWarning({ difficulty }: { difficulty: Difficulty | null }): ReactElement {
@@ -18,9 +16,7 @@ export function DifficultyWarning({ difficulty }: { difficulty: Difficulty | nul
 
   return (
     <>
-      {alpineM > MAX_IGNORED_ALPINE_M && (
-        <Notice text={`${formatSection(alpineM)} of alpine terrain (T4+)`} />
-      )}
+      {alpineM > 0 && <Notice text={`${formatSection(alpineM)} of alpine terrain (T4+)`} />}
       {viaFerrataM > 0 && (
         <Notice text={`${formatSection(viaFerrataM)} of via ferrata: needs climbing gear`} />
       )}
