@@ -2,33 +2,24 @@ import { createContext, useMemo, type ReactElement, type ReactNode } from 'react
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing } from '@core/tokens';
+import { colors, spacing } from '@core/tokens';
 import type { MapPadding } from '@services/map';
 import { commonStyles } from '@ui/commonStyles';
 import { useMeasuredHeight } from '@ui/useMeasuredHeight';
 
+import { computeCameraPadding, UNCOVERED_PADDING } from './cameraPadding';
 import { MapRail, RAIL_STEP } from './MapRail';
 
-const CAMERA_MARGIN = 28;
-const MIN_CAMERA_HEIGHT = 88;
-/** Below this height of the uncovered map, width is cheaper to give up than height. */
-const SHORT_AREA_HEIGHT = 320;
 /**
  * The most height that `topLeft` takes from the sheet, which must keep its buttons on the screen.
  * It is less than an unfolded rail needs: unfolding widens `topLeft`, which would loop the layout.
  */
 const MAX_RESERVED_HEIGHT = 3 * RAIL_STEP;
-const SCALE_BAR_HEIGHT = 36;
 /** Assumed until the first layout, so that every control is rendered. */
 const MAX_AREA_HEIGHT = 1000;
 
 /** The edges of the map that other views cover; `null` until they have been measured. */
-export const MapPaddingContext = createContext<MapPadding | null>({
-  top: CAMERA_MARGIN,
-  right: CAMERA_MARGIN,
-  bottom: CAMERA_MARGIN,
-  left: CAMERA_MARGIN,
-});
+export const MapPaddingContext = createContext<MapPadding | null>(UNCOVERED_PADDING);
 
 interface MapLayoutProps {
   /** The `BaseMap`. */
@@ -72,22 +63,19 @@ export function MapLayout({
   const rowCount = Math.max(Math.floor((areaHeight ?? MAX_AREA_HEIGHT) / RAIL_STEP), minRowCount);
   const railWidth = Math.ceil(rail.length / rowCount) * RAIL_STEP;
   const hasRoomAtLeft = (topLeftHeight ?? 0) + RAIL_STEP <= (areaHeight ?? MAX_AREA_HEIGHT);
-  const scaleBarHeight = bottomLeft ? SCALE_BAR_HEIGHT : 0;
+  const hasScaleBar = Boolean(bottomLeft);
 
   const padding = useMemo(() => {
     if (screenHeight === null || headerHeight === null || areaHeight === null) return null;
-    // The controls in the corners are avoided only as far as that leaves the camera enough height.
-    const spareHeight = Math.max(areaHeight - CAMERA_MARGIN - MIN_CAMERA_HEIGHT, 0);
-    const isBesideTopLeft = isTopLeftNarrow && areaHeight < SHORT_AREA_HEIGHT;
-    const top = Math.min(spareHeight, CAMERA_MARGIN + (isBesideTopLeft ? 0 : sizes.touchTarget));
-    const bottom = CAMERA_MARGIN + Math.min(spareHeight - top, scaleBarHeight);
-    return {
-      top: headerHeight + top,
-      right: CAMERA_MARGIN + railWidth,
-      bottom: screenHeight - headerHeight - areaHeight + bottom,
-      left: CAMERA_MARGIN + (isBesideTopLeft ? RAIL_STEP : 0),
-    };
-  }, [screenHeight, headerHeight, areaHeight, railWidth, scaleBarHeight, isTopLeftNarrow]);
+    return computeCameraPadding({
+      screenHeight,
+      headerHeight,
+      areaHeight,
+      railWidth,
+      hasScaleBar,
+      isTopLeftNarrow,
+    });
+  }, [screenHeight, headerHeight, areaHeight, railWidth, hasScaleBar, isTopLeftNarrow]);
 
   return (
     <View style={styles.screen} onLayout={onScreenLayout}>
