@@ -4,6 +4,8 @@ import { wrapDegrees } from '../route/sampling';
 
 /** Less accurate fixes are not recorded, and count neither for pace nor for stops. */
 const MAX_ACCURATE_M = 30;
+/** An older fix is a last known position, which can be far from where the hiker is now. */
+export const MAX_CURRENT_FIX_AGE_MS = 60_000;
 /** The end of the year 9999. A later time does not convert to an ISO 8601 string. */
 export const MAX_TIME_MS = 253_402_300_799_999;
 /** Covers a car and a cable car. */

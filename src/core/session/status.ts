@@ -9,14 +9,13 @@ import { getRouteProfile, measureSection, type RouteProfile } from '../route/pro
 import { getElevationAt, getPositionAt } from '../route/sampling';
 import { getDaylightDeadlineMs, getSunState, type SunState } from '../sunset/sun';
 import { evaluateSunsetWarning, type SunsetWarning } from '../sunset/warning';
-import { isAccurateFix } from './fixes';
+import { isAccurateFix, MAX_CURRENT_FIX_AGE_MS } from './fixes';
 import { getPausedAtMs } from './motion';
 import { isOffRoute, isWalkingBackwards } from './progress';
 import { computeSessionMovingTimeS, type Session } from './session';
 
 const LIVE_PACE_MIN_MOVING_S = 10 * 60;
 const SPEED_MIN_MOVING_S = 30;
-const SIGNAL_LOST_AFTER_S = 60;
 
 export type GpsStatus =
   | { kind: 'searching' }
@@ -87,7 +86,7 @@ function getGpsStatus(
   // A fix that is dated ahead of the phone's clock blocks later ones, and must not look current.
   const timeMs = lastFix.t > nowMs ? (fixAppliedAtMs ?? lastFix.t) : lastFix.t;
   const ageS = Math.abs(nowMs - timeMs) / 1000;
-  if (ageS > SIGNAL_LOST_AFTER_S) return { kind: 'lost', ageS };
+  if (ageS > MAX_CURRENT_FIX_AGE_MS / 1000) return { kind: 'lost', ageS };
   return { kind: isAccurateFix(lastFix) ? 'good' : 'weak', accuracyM: lastFix.acc };
 }
 
@@ -146,7 +145,7 @@ function getElevationM({ position, lastFix }: Session, route: RouteStatus | null
 
 /** Prefers the smoothed position while it is current, because `lastFix` can be an outlier. */
 function getSunPosition({ position, lastFix }: Session): LatLon | null {
-  const isCurrent = position && lastFix && lastFix.t - position.t <= SIGNAL_LOST_AFTER_S * 1000;
+  const isCurrent = position && lastFix && lastFix.t - position.t <= MAX_CURRENT_FIX_AGE_MS;
   return isCurrent ? position : lastFix;
 }
 

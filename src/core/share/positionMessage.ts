@@ -1,8 +1,8 @@
 import { formatClockTime, formatDuration } from '../format/time';
 import type { LatLon } from '../models/geo';
 import type { TrackPoint } from '../models/session';
+import { MAX_CURRENT_FIX_AGE_MS } from '../session/fixes';
 
-const MAX_CURRENT_FIX_AGE_MS = 60_000;
 /** Below the age limit, so that a held fix is not marked as old while GPS is working. */
 const FIX_HOLD_MS = 45_000;
 const DAY_MS = 24 * 3_600_000;

@@ -1,11 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { POSITION_LAYERS, toFeatureCollection, toPointFeature } from '@core/map/markerOverlays';
+import { MAX_CURRENT_FIX_AGE_MS } from '@core/session/fixes';
 import { useNow } from '@features/common/useNow';
 import { useServices } from '@services/ServicesContext';
 import { useAppStore } from '@state/StoresContext';
-
-const STALE_FIX_AGE_MS = 60_000;
 
 /** The hiker's position and heading. An old fix is a hollow ring. */
 export function PositionOverlay(): ReactElement {
@@ -13,7 +12,7 @@ export function PositionOverlay(): ReactElement {
   const fix = useAppStore('position', (state) => state.fix);
   const headingDeg = useAppStore('position', (state) => state.headingDeg);
   const nowMs = useNow();
-  const isStale = fix !== null && nowMs - fix.t > STALE_FIX_AGE_MS;
+  const isStale = fix !== null && nowMs - fix.t > MAX_CURRENT_FIX_AGE_MS;
 
   const data = useMemo(() => {
     const properties = headingDeg === null ? { isStale } : { isStale, headingDeg };

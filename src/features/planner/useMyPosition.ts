@@ -1,10 +1,8 @@
 import { MY_POSITION_LABEL } from '@core/planner/draft';
 import type { Place } from '@core/models/place';
+import { MAX_CURRENT_FIX_AGE_MS } from '@core/session/fixes';
 import { useServices } from '@services/ServicesContext';
 import { useStores } from '@state/StoresContext';
-
-/** An older fix can be far from where the hiker is now. */
-const MAX_FIX_AGE_MS = 60_000;
 
 /**
  * Returns a function that asks for location access if needed and resolves to the hiker's position.
@@ -24,7 +22,7 @@ export function useMyPosition(): () => Promise<Place | null> {
       return null;
     }
     const { fix } = position.getState();
-    if (fix === null || clock.getNowMs() - fix.t > MAX_FIX_AGE_MS) {
+    if (fix === null || clock.getNowMs() - fix.t > MAX_CURRENT_FIX_AGE_MS) {
       showMessage('Still looking for your position. Try again in a moment.');
       return null;
     }

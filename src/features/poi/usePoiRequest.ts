@@ -1,14 +1,12 @@
 import { snapRequestBbox } from '@core/poi/poiCache';
 import { POI_MIN_ZOOM } from '@core/poi/poiOverlay';
-import { useRemoteQuery } from '@features/common/useRemoteQuery';
+import { OFFLINE_ERROR, useRemoteQuery } from '@features/common/useRemoteQuery';
 import { useIsForeground, useIsOnline } from '@features/common/useSystemFlags';
 import type { MapViewport } from '@services/map';
-import { ServerUnavailableError } from '@services/remoteApi';
 import { useServices } from '@services/ServicesContext';
 import { useAppStore } from '@state/StoresContext';
 
 const STALE_TIME_MS = 3_600_000;
-const OFFLINE_ERROR = new ServerUnavailableError('system.isOnline is false');
 
 interface PoiRequest {
   error: Error | null;

@@ -7,16 +7,14 @@ import type { LatLon } from '@core/models/geo';
 import { parseCoordinates } from '@core/search/coordinates';
 import { createCoordinatesPlace } from '@core/search/places';
 import { searchSavedData, type SearchResult } from '@core/search/savedResults';
-import { useRemoteQuery } from '@features/common/useRemoteQuery';
+import { OFFLINE_ERROR, useRemoteQuery } from '@features/common/useRemoteQuery';
 import { useIsOnline } from '@features/common/useSystemFlags';
-import { ServerUnavailableError } from '@services/remoteApi';
 import { useServices } from '@services/ServicesContext';
 import type { Stores } from '@state/createStores';
 import { useAppStore, useStores } from '@state/StoresContext';
 
 const DEBOUNCE_MS = 200;
 const STALE_TIME_MS = 60_000;
-const OFFLINE_ERROR = new ServerUnavailableError('system.isOnline is false');
 
 interface SearchResults {
   results: SearchResult[];

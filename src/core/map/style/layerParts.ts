@@ -3,12 +3,11 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 
+import { METERS_PER_FOOT } from '../../format/quantities';
 import type { Units } from '../../models/settings';
 import { colors, fontSizes } from '../../tokens';
 import { MAP_FONT_STACK } from './resources';
 import type { TileLayerName } from './tileSchema';
-
-const FEET_PER_METER = 3.28084;
 
 export const LABEL_LAYOUT = {
   'text-font': [MAP_FONT_STACK],
@@ -49,7 +48,7 @@ export function formatElevationProperty(units: Units): ExpressionSpecification {
   return [
     'let',
     'value',
-    ['round', ['*', ['get', 'elevationM'], isMetric ? 1 : FEET_PER_METER]],
+    ['round', ['/', ['get', 'elevationM'], isMetric ? 1 : METERS_PER_FOOT]],
     [
       'concat',
       [

@@ -21,45 +21,41 @@ const IS_VISIBLE_AT_ZOOM: ExpressionSpecification = [
   ['coalesce', ['get', 'minZoom'], 0],
 ];
 
-function buildPinLayer(
+function buildLabelLayer(
   id: string,
   filter: ExpressionSpecification,
-  layout: PlaceLayer['layout'] = {},
+  layout: PlaceLayer['layout'],
 ): PlaceLayer {
   return {
     id,
     type: 'symbol',
     filter: ['all', filter, IS_VISIBLE_AT_ZOOM],
-    layout: {
-      ...LABEL_LAYOUT,
-      'symbol-sort-key': RANK,
-      'icon-image': ['concat', PIN_ICON_PREFIX, ['coalesce', ['get', 'icon'], ['get', 'kind']]],
-      'icon-padding': 4,
-      'text-field': NAME,
-      'text-variable-anchor': ['top', 'bottom'],
-      'text-radial-offset': 1.05,
-      ...layout,
-    },
+    layout: { ...LABEL_LAYOUT, 'symbol-sort-key': RANK, 'text-field': NAME, ...layout },
     paint: LABEL_PAINT,
   };
 }
 
+function buildPinLayer(
+  id: string,
+  filter: ExpressionSpecification,
+  layout: PlaceLayer['layout'] = {},
+): PlaceLayer {
+  return buildLabelLayer(id, filter, {
+    'icon-image': ['concat', PIN_ICON_PREFIX, ['coalesce', ['get', 'icon'], ['get', 'kind']]],
+    'icon-padding': 4,
+    'text-variable-anchor': ['top', 'bottom'],
+    'text-radial-offset': 1.05,
+    ...layout,
+  });
+}
+
 function buildTextLayer(id: string, filter: ExpressionSpecification): PlaceLayer {
-  return {
-    id,
-    type: 'symbol',
-    filter: ['all', filter, IS_VISIBLE_AT_ZOOM],
-    layout: {
-      ...LABEL_LAYOUT,
-      'symbol-sort-key': RANK,
-      'text-field': NAME,
-      // Above the point, where neither a route's start nor the hiker's position covers it.
-      'text-anchor': 'bottom',
-      'text-offset': [0, -0.7],
-      'text-padding': 10,
-    },
-    paint: LABEL_PAINT,
-  };
+  return buildLabelLayer(id, filter, {
+    // Above the point, where neither a route's start nor the hiker's position covers it.
+    'text-anchor': 'bottom',
+    'text-offset': [0, -0.7],
+    'text-padding': 10,
+  });
 }
 
 function formatNameAndElevation(units: Units): ExpressionSpecification {
