@@ -2,6 +2,7 @@ import { expect, type Locator } from '@playwright/test';
 
 import { PLACES } from '@dev/sample-region/places';
 
+import { dragPointer } from './harness/dragPointer';
 import type { PreviewDriver } from './harness/PreviewDriver';
 import { test } from './harness/previewTest';
 
@@ -16,20 +17,17 @@ function getWaypointRow(preview: PreviewDriver, number: number): Locator {
   return preview.app.getByRole('button', { name: new RegExp(`^Waypoint ${number},`) });
 }
 
-/** Holds the handle of a row, and moves it down by `offsetY`. The caller releases it. */
+/** Holds the handle of a row, and moves it down by `offsetY`. Returns the release function. */
 async function dragWaypoint(
   preview: PreviewDriver,
   number: number,
   offsetY: number,
-): Promise<void> {
+): Promise<() => Promise<void>> {
   await preview.waitUntilSettled();
   const { x, y, width, height } = (await preview.app
     .getByTestId(`drag-handle-${number}`)
     .boundingBox())!;
-  await preview.page.mouse.move(x + width / 2, y + height / 2);
-  await preview.page.mouse.down();
-  await preview.controls.waitForStableLayout();
-  await preview.page.mouse.move(x + width / 2, y + height / 2 + offsetY, { steps: 20 });
+  return dragPointer(preview, { x: x + width / 2, y: y + height / 2 }, offsetY);
 }
 
 test('a hiker searches, plans, reorders, computes, saves and starts a route', async ({
@@ -43,8 +41,8 @@ test('a hiker searches, plans, reorders, computes, saves and starts a route', as
   });
 
   await test.step('drag the peak to the end', async () => {
-    await dragWaypoint(preview, 2, 60);
-    await preview.page.mouse.up();
+    const releaseHandle = await dragWaypoint(preview, 2, 60);
+    await releaseHandle();
     await expect(getWaypointRow(preview, 3)).toContainText('Marmot Peak');
   });
 
@@ -73,9 +71,9 @@ test('a drag scrolls a list of 25 waypoints on a small phone', async ({ preview 
   }, PLACES.larchford);
   await preview.controls.navigate('/planner');
 
-  await dragWaypoint(preview, 1, 160);
+  const releaseHandle = await dragWaypoint(preview, 1, 160);
   await expect(getWaypointRow(preview, 25)).toBeInViewport({ ratio: 1, timeout: 60_000 });
-  await preview.page.mouse.up();
+  await releaseHandle();
 
   await expect(getWaypointRow(preview, 25)).toHaveAccessibleName('Waypoint 25, P1');
 });
